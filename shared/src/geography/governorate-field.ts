@@ -1,0 +1,4 @@
+import { createChoiceField } from '../validation/fields';
+import { GOVERNORATES } from './governorates';
+
+export const governorateField = createChoiceField(GOVERNORATES);

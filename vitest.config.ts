@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+const globalSetup = ['server/test/support/global-setup.ts'];
+
+export default defineConfig({
+  test: {
+    // Each worker runs up to three servers; more workers would exceed PostgreSQL's default max_connections.
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+    projects: [
+      { extends: true, test: { name: 'shared', include: ['shared/test/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['{server,dev}/test/**/*.test.ts'], globalSetup } },
+      {
+        extends: true,
+        test: { name: 'browser', include: ['test/**/*.test.ts'], globalSetup, testTimeout: 180_000 },
+      },
+    ],
+  },
+});
