@@ -1,7 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
-const globalSetup = ['server/test/support/global-setup.ts'];
-
 export default defineConfig({
   test: {
     // Each worker runs up to three servers; more workers would exceed PostgreSQL's default max_connections.
@@ -11,10 +9,10 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: 'shared', include: ['shared/test/**/*.test.ts'] } },
-      { extends: true, test: { name: 'server', include: ['{server,dev}/test/**/*.test.ts'], globalSetup } },
+      { extends: true, test: { name: 'server', include: ['{server,dev}/test/**/*.test.ts'] } },
       {
         extends: true,
-        test: { name: 'browser', include: ['test/**/*.test.ts'], globalSetup, testTimeout: 180_000 },
+        test: { name: 'browser', include: ['test/**/*.test.ts'], testTimeout: 180_000 },
       },
     ],
   },

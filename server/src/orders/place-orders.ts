@@ -1,0 +1,124 @@
+import type { User } from '@nahar/shared/accounts/types';
+import type { PlaceOrdersInput } from '@nahar/shared/orders/schemas';
+import type { Order, QuoteGroup } from '@nahar/shared/orders/types';
+import { sql } from 'kysely';
+import { changeStock } from '../catalogue/change-stock';
+import { lockUser } from '../accounts/users';
+import { ApiError, createRateLimitError } from '../platform/api-error';
+import type { ServerContext } from '../platform/context';
+import { equalsAny, toJsonb } from '../platform/database/expressions';
+import { runTransaction } from '../platform/database/transaction';
+import { createHash } from 'node:crypto';
+import { announceOrderStatus } from './announce-order-status';
+import { assertOrderable } from './assert-orderable';
+import { quoteItems } from './quote-items';
+import { selectOrders, toOrder } from './select-orders';
+
+function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrdersInput): string {
+  const lines = items.map(({ productId, qty }) => `${productId}:${qty}`).sort();
+  const fields = [lines, address.governorate, address.city, address.details, phone, note, expectedTotalIqd];
+  return createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
+}
+
+async function assertWithinPendingLimit(
+  { database, settings }: ServerContext,
+  buyerId: string,
+  newOrderCount: number,
+): Promise<void> {
+  const { pendingCount } = await database
+    .selectFrom('orders')
+    .select(({ fn }) => fn.countAll<number>().as('pendingCount'))
+    .where('buyerId', '=', buyerId)
+    .where('status', '=', sql.lit('pending'))
+    .executeTakeFirstOrThrow();
+  if (pendingCount + newOrderCount > settings.maxPendingOrders)
+    throw createRateLimitError('pendingOrders', settings.maxPendingOrders);
+}
+
+async function createOrder(
+  context: ServerContext,
+  buyerId: string,
+  group: QuoteGroup,
+  { address, phone, note }: PlaceOrdersInput,
+): Promise<string> {
+  const items = group.lines.map(({ priceIqd, stock, ...item }) => item);
+  const createdAt = new Date().toISOString();
+  const { id } = await context.database
+    .insertInto('orders')
+    .values({
+      buyerId,
+      storeId: group.store.id,
+      items: toJsonb(items),
+      subtotalIqd: group.subtotalIqd,
+      deliveryFeeIqd: group.totalIqd - group.subtotalIqd,
+      deliveryDays: group.delivery?.days,
+      governorate: address.governorate,
+      city: address.city,
+      addressDetails: address.details,
+      phone,
+      note,
+      history: toJsonb([{ status: 'pending', at: createdAt, byUserId: buyerId, byParty: 'buyer' }]),
+      createdAt,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await changeStock(
+    context,
+    buyerId,
+    items.map(({ productId, qty }) => ({ productId, delta: -qty, cause: 'order_pending', orderId: id })),
+  );
+  return id;
+}
+
+async function readOrders(context: ServerContext, orderIds: string[]): Promise<Order[]> {
+  const rows = await selectOrders(context)
+    .where(equalsAny('orders.id', orderIds))
+    .orderBy('orders.id')
+    .execute();
+  return rows.map(toOrder);
+}
+
+/** Places one order per store, all or none. A repeat with the same idempotency key returns the same orders. */
+export function placeOrders(
+  context: ServerContext,
+  buyer: User,
+  idempotencyKey: string,
+  input: PlaceOrdersInput,
+): Promise<Order[]> {
+  const requestHash = hashRequest(input);
+  return runTransaction(context, async (transaction) => {
+    // The lock makes a concurrent repeat wait here until the first request's checkout row is visible.
+    const { orderingBlocked } = await lockUser(transaction, buyer.id);
+    const previousCheckout = await transaction.database
+      .selectFrom('checkouts')
+      .select(['requestHash', 'orderIds'])
+      .where('buyerId', '=', buyer.id)
+      .where('idempotencyKey', '=', idempotencyKey)
+      .executeTakeFirst();
+    if (previousCheckout?.requestHash === requestHash)
+      return readOrders(transaction, previousCheckout.orderIds);
+    if (previousCheckout)
+      throw new ApiError('key_reused', 'The Idempotency-Key was used with a different body');
+    if (orderingBlocked)
+      throw new ApiError('ordering_blocked', 'An admin has blocked this account from ordering');
+
+    const quote = await quoteItems(
+      transaction,
+      { items: input.items, governorate: input.address.governorate },
+      { lock: true },
+    );
+    assertOrderable(quote, input.expectedTotalIqd);
+    await assertWithinPendingLimit(transaction, buyer.id, quote.groups.length);
+
+    const orderIds: string[] = [];
+    for (const group of quote.groups) orderIds.push(await createOrder(transaction, buyer.id, group, input));
+    await transaction.database
+      .insertInto('checkouts')
+      .values({ buyerId: buyer.id, idempotencyKey, requestHash, orderIds })
+      .execute();
+
+    const orders = await readOrders(transaction, orderIds);
+    for (const order of orders) await announceOrderStatus(transaction, order);
+    return orders;
+  });
+}

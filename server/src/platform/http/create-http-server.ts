@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { ERROR_STATUS } from '@nahar/shared/api/errors';
+import { LIMITS } from '@nahar/shared/limits';
+import Fastify, {
+  LogController,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { createLoggerOptions, type LogStream } from '../logging';
+import type { Settings } from '../settings';
+import { toApiError } from '../to-api-error';
+
+/** Long enough for the largest photo on a slow mobile link. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
+  // react-native-web inserts its style sheet at run time.
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  // Picked and private photos are shown and uploaded from data and blob URLs.
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const body = toApiError(error, request.log).toBody();
+  if (body.details?.retryAfterSeconds) reply.header('retry-after', body.details.retryAfterSeconds);
+  reply.removeHeader('content-disposition').header('cache-control', 'no-store').type('application/json');
+  reply.code(ERROR_STATUS[body.code]).send({ error: body });
+}
+
+/** Accepts an empty JSON body, which many clients send with DELETE or a bodiless POST. */
+function registerJsonParser(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+}
+
+function registerRequestLog(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  // The route pattern is logged in place of the URL, because a query string can hold a phone number.
+  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    const durationMs = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, durationMs }, 'request');
+    done();
+  });
+}
+
+export async function createHttpServer(settings: Settings, logStream?: LogStream): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: createLoggerOptions(settings.logLevel, logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: settings.trustedProxies,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(sendError);
+  registerJsonParser(app);
+  registerRequestLog(app);
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    xFrameOptions: { action: 'deny' },
+  });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(cookie);
+  await app.register(multipart);
+  return app;
+}

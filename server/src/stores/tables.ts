@@ -1,0 +1,36 @@
+import type { Governorate } from '@nahar/shared/geography/governorates';
+import type { DeliveryOverrides, StorePermissions, StoreStatus } from '@nahar/shared/stores/types';
+import type { Generated } from 'kysely';
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    stores: {
+      id: Generated<string>;
+      ownerId: string;
+      name: string;
+      licencePhotoUrl: string | null;
+      status: Generated<StoreStatus>;
+      statusReason: string | null;
+      verified: Generated<boolean>;
+      governorates: Governorate[];
+      deliveryFeeIqd: number;
+      deliveryOverrides: Generated<DeliveryOverrides>;
+      contactPhone: string | null;
+      logoUrl: string | null;
+      coverUrl: string | null;
+      about: Generated<string>;
+      policy: Generated<string>;
+      ratingAvg: Generated<number>;
+      ratingCount: Generated<number>;
+      createdAt: Generated<string>;
+    };
+    staffMembers: {
+      id: Generated<string>;
+      storeId: string;
+      phone: string;
+      userId: string | null;
+      perms: StorePermissions;
+      invitedAt: Generated<string>;
+    };
+  }
+}

@@ -1,0 +1,73 @@
+import { getEffectivePrice } from '../catalogue/price';
+import type { Product } from '../catalogue/types';
+import type { Governorate } from '../geography/governorates';
+import { getDeliveryTerms } from '../stores/delivery';
+import type { StoreDeliverySettings, StoreSummary } from '../stores/types';
+import type { RequestedItem } from './schemas';
+import type { OrderItem, Quote, QuoteGroup, QuoteLine } from './types';
+
+export interface OrderableProduct extends Pick<
+  Product,
+  'id' | 'title' | 'category' | 'saleUnit' | 'photos' | 'priceIqd' | 'offerPriceIqd' | 'stock'
+> {
+  store: StoreSummary;
+  deliverySettings: StoreDeliverySettings;
+}
+
+export function calculateSubtotal(lines: Pick<OrderItem, 'unitPriceIqd' | 'qty'>[]): number {
+  return lines.reduce((sum, line) => sum + line.unitPriceIqd * line.qty, 0);
+}
+
+function sumQuantitiesByProduct(items: RequestedItem[]): Map<string, number> {
+  const quantities = new Map<string, number>();
+  for (const { productId, qty } of items) quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+  return quantities;
+}
+
+function toQuoteLine(product: OrderableProduct, qty: number): QuoteLine {
+  const { id, title, category, saleUnit, photos, priceIqd, stock } = product;
+  return {
+    productId: id,
+    title,
+    category,
+    saleUnit,
+    photo: photos[0] ?? null,
+    unitPriceIqd: getEffectivePrice(product),
+    qty,
+    priceIqd,
+    stock,
+  };
+}
+
+/** Prices the items, with one group and one delivery fee per store. Repeated products become one line. */
+export function calculateQuote(
+  items: RequestedItem[],
+  products: OrderableProduct[],
+  governorate: Governorate | null | undefined,
+): Quote {
+  const groupsByStoreId = new Map<string, Pick<QuoteGroup, 'store' | 'lines' | 'delivery'>>();
+  const unavailableProductIds: string[] = [];
+
+  for (const [productId, qty] of sumQuantitiesByProduct(items)) {
+    const product = products.find(({ id }) => id === productId);
+    if (!product) {
+      unavailableProductIds.push(productId);
+      continue;
+    }
+    const { store, deliverySettings } = product;
+    const group = groupsByStoreId.get(store.id) ?? {
+      store,
+      lines: [],
+      delivery: getDeliveryTerms(deliverySettings, governorate),
+    };
+    group.lines.push(toQuoteLine(product, qty));
+    groupsByStoreId.set(store.id, group);
+  }
+
+  const groups = [...groupsByStoreId.values()].map((group) => {
+    const subtotalIqd = calculateSubtotal(group.lines);
+    return { ...group, subtotalIqd, totalIqd: subtotalIqd + (group.delivery?.feeIqd ?? 0) };
+  });
+  const totalIqd = groups.reduce((sum, group) => sum + (group.delivery ? group.totalIqd : 0), 0);
+  return { groups, unavailableProductIds, totalIqd };
+}
