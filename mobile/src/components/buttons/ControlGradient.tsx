@@ -1,0 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../theme';
+
+/** The background of an idle button. The parent clips it to its shape. */
+export function ControlGradient() {
+  return <LinearGradient colors={useTheme().gradients.control} style={StyleSheet.absoluteFill} />;
+}

@@ -1,0 +1,58 @@
+import { useCallback, useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useErrorMessage } from '../../i18n';
+import { useTheme } from '../../theme';
+import { ToastCard, type ToastOptions } from './ToastCard';
+
+const TOAST_DURATION_MS = 4000;
+const INTERACTIVE_TOAST_DURATION_MS = 6000;
+/** Clears a tab bar or a pinned footer. */
+const BOTTOM_OFFSET = 96;
+
+const TOAST_CONFIG: ToastConfig = {
+  card: ({ isVisible, props, hide }: ToastConfigParams<ToastOptions>) =>
+    isVisible ? <ToastCard {...props} onDismiss={hide} /> : null,
+};
+
+let activeToast: ToastOptions | null = null;
+
+/** Shows feedback at the bottom of the screen. With `onPress` it is a notification banner at the top. */
+export function showToast(options: ToastOptions): void {
+  activeToast = options;
+  Toast.show({
+    props: options,
+    position: options.onPress ? 'top' : 'bottom',
+    visibilityTime: options.action || options.onPress ? INTERACTIVE_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    onHide: () => {
+      if (activeToast === options) activeToast = null;
+    },
+  });
+}
+
+function restoreActiveToast(): void {
+  if (activeToast) showToast(activeToast);
+}
+
+export function useErrorToast(): (error: unknown) => void {
+  const getErrorMessage = useErrorMessage();
+  return useCallback(
+    (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
+    [getErrorMessage],
+  );
+}
+
+/** Rendered at the app root and inside each modal, which covers the root. A toast outlives its modal. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const { spacing } = useTheme();
+  useEffect(() => restoreActiveToast, []);
+  return (
+    <Toast
+      type="card"
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export {
+  FormCheckbox,
+  FormGovernorateMultiSelect,
+  FormGovernorateSelect,
+  FormRadioGroup,
+  FormSegmentedControl,
+  FormSelect,
+  FormSwitch,
+} from './choiceFields';
+export { FormSubmitButton } from './FormSubmitButton';
+export { FormTextField } from './FormTextField';
+export { useFormField } from './useFormField';
+export { useSubmitErrorHandler } from './useSubmitErrorHandler';

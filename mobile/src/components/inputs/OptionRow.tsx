@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { createStyles } from '../../theme';
+import { Pressable, type PressableProps } from '../buttons/Pressable';
+import { Stack } from '../layout/Stack';
+import { Text } from '../text/Text';
+
+interface OptionRowProps extends Pick<PressableProps, 'role' | 'disabled' | 'onPress'> {
+  label: string;
+  description?: string;
+  hideLabel?: boolean;
+  checked: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The labelled touch target of a switch, a checkbox or a radio button. */
+export function OptionRow({
+  label,
+  description,
+  hideLabel,
+  checked,
+  leading,
+  trailing,
+  ...pressableProps
+}: OptionRowProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      label={hideLabel ? label : undefined}
+      aria-checked={checked}
+      {...pressableProps}
+      style={styles.row}
+    >
+      {leading}
+      {!hideLabel && (
+        <Stack gap="none" style={styles.text}>
+          <Text variant="label">{label}</Text>
+          {description ? (
+            <Text variant="caption" tone="muted">
+              {description}
+            </Text>
+          ) : null}
+        </Stack>
+      )}
+      {trailing}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ spacing, sizes, radius }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    borderRadius: radius.sm,
+    outlineOffset: 1,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+}));

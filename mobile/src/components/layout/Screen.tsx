@@ -1,0 +1,73 @@
+import type { ReactNode, Ref } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme';
+import { OfflineBanner } from '../feedback/OfflineBanner';
+import { Footer } from './Footer';
+import { Header, type HeaderProps } from './Header';
+import { KeyboardSafeView, KeyboardScrollView } from './keyboard';
+import { PullToRefresh } from './PullToRefresh';
+import { useBottomInset } from './useBottomInset';
+
+export interface ScreenProps extends HeaderProps {
+  /** Replaces the standard header; null removes it. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** False where the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  padded?: boolean;
+  width?: 'narrow' | 'wide' | 'full';
+  onRefresh?: () => unknown;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  padded = scroll,
+  width = 'narrow',
+  onRefresh,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const columnStyle = [styles.column, styles[width]];
+  const contentStyle = [columnStyle, padded && styles.padded, !footer && { marginBottom: bottomInset }];
+
+  return (
+    <View style={[styles.page, { paddingHorizontal: Math.max(insets.left, insets.right) }]}>
+      {header === undefined ? <Header {...headerProps} /> : header}
+      <KeyboardSafeView role="main" style={styles.fill}>
+        <OfflineBanner />
+        {scroll ? (
+          <KeyboardScrollView
+            ref={scrollRef}
+            contentContainerStyle={styles.grow}
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          >
+            <View style={[styles.grow, contentStyle]}>{children}</View>
+          </KeyboardScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer ? <Footer contentStyle={columnStyle}>{footer}</Footer> : null}
+      </KeyboardSafeView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, sizes }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  narrow: { maxWidth: sizes.narrowContent },
+  wide: { maxWidth: sizes.wideContent },
+  full: { maxWidth: '100%' },
+  padded: { padding: spacing.lg, gap: spacing.md },
+}));

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { createStyles } from '../../theme';
+import { AsyncContent, getVisibleData } from '../feedback/AsyncContent';
+import { PullToRefresh } from '../layout/PullToRefresh';
+import { Stack } from '../layout/Stack';
+import { PagedListFooter } from './PagedListFooter';
+import { usePagedItems, type PagedQuery } from './usePagedItems';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  empty: ReactNode;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+}
+
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const { query, renderItem, empty, header, skeleton } = props;
+  const styles = useStyles();
+  const { items, loadMore } = usePagedItems(query);
+
+  return (
+    <FlatList
+      data={getVisibleData(query) ? items : []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+      ListEmptyComponent={
+        <AsyncContent query={query} skeleton={skeleton}>
+          {() => empty}
+        </AsyncContent>
+      }
+      ListFooterComponent={<PagedListFooter query={query} />}
+      onEndReached={loadMore}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+}));

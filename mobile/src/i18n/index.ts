@@ -1,0 +1,6 @@
+export { useCommonText } from './common';
+export { defineTranslations } from './defineTranslations';
+export { useErrorMessage } from './errors';
+export { useIssueMessage } from './issues';
+export { LanguageProvider, useLanguage } from './LanguageProvider';
+export { useFormat } from './useFormat';

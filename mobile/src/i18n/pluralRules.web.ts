@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules, so the web bundle omits the polyfill.
+export {};

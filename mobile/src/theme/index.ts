@@ -1,0 +1,7 @@
+export { createStyles } from './createStyles';
+export { DirectionView, useDirection } from './direction';
+export type { Theme, Tone } from './themes';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { useAppFonts } from './useAppFonts';
+export { useIsWide } from './useIsWide';
+export { useNavigationTheme } from './useNavigationTheme';
