@@ -1,0 +1,2 @@
+export const REQUEST_TIMEOUT_MS = 20_000;
+export const SOCKET_ACK_TIMEOUT_MS = 10_000;

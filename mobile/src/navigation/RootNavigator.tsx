@@ -1,0 +1,87 @@
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { useState, type ReactNode } from 'react';
+import { Row, Stack } from '../components';
+import { useBackgroundSync } from '../hooks/useBackgroundSync';
+import { useCommonText } from '../i18n';
+import { useAppSelector } from '../store/hooks';
+import { selectStartsOnSignIn } from '../store/sessionSlice';
+import { useDirection, useIsWide, useNavigationTheme } from '../theme';
+import { createLinking } from './linking';
+import { MarketSidebar } from './MarketSidebar';
+import { navigationRef, openTab } from './navigationRef';
+import { NotFoundScreen } from './NotFoundScreen';
+import { findRoute, STACK_ROUTES } from './routes';
+import { RouteScreen } from './RouteScreen';
+import { renderScreenLayout } from './ScreenLayout';
+import { TabNavigator } from './TabNavigator';
+
+const RootStack = createNativeStackNavigator();
+
+function findFocusedDefinition(state: NavigationState | undefined) {
+  const route = state?.routes[state.index];
+  return findRoute(route?.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route?.name);
+}
+
+/** Back from a screen that was opened by a link or a reload leads to that screen's tab. */
+function handleUnhandledAction(action: NavigationAction) {
+  if (action.type !== 'GO_BACK') return;
+  openTab(findFocusedDefinition(navigationRef.getRootState())?.tab ?? 'Home');
+}
+
+function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
+  useBackgroundSync();
+  const isWide = useIsWide();
+  const definition = findFocusedDefinition(state);
+  return (
+    <Row flex gap="none" align="stretch">
+      {isWide && !definition?.fullWindow && <MarketSidebar activeTab={definition?.tab} />}
+      <Stack flex gap="none">
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+export function RootNavigator() {
+  const appName = useCommonText()('appName');
+  const theme = useNavigationTheme();
+  const { direction } = useDirection();
+  const startsOnSignIn = useAppSelector(selectStartsOnSignIn);
+  const [linking] = useState(createLinking);
+
+  function formatDocumentTitle(options: { title?: string } | undefined) {
+    return options?.title && options.title !== appName ? `${options.title} · ${appName}` : appName;
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      linking={linking}
+      documentTitle={{ formatter: formatDocumentTitle }}
+      onReady={SplashScreen.hide}
+      onUnhandledAction={handleUnhandledAction}
+    >
+      <RootStack.Navigator
+        initialRouteName={startsOnSignIn ? 'SignIn' : 'Tabs'}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+        layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
+      >
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map(({ name }) => (
+          <RootStack.Screen key={name} name={name} component={RouteScreen} />
+        ))}
+        <RootStack.Screen name="NotFound" component={NotFoundScreen} />
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '../components';
+import { useIsWide } from '../theme';
+import { RouteScreen } from './RouteScreen';
+import { renderScreenLayout } from './ScreenLayout';
+import { TAB_NAMES } from './tabs';
+import type { TabParams } from './types';
+import { useTabItems } from './useTabItems';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function MarketTabBar({ activeTab }: { activeTab: string | undefined }) {
+  return <TabBar items={useTabItems(activeTab)} />;
+}
+
+export function TabNavigator() {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={({ state }) => !isWide && <MarketTabBar activeTab={state.routeNames[state.index]} />}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tab.Screen key={name} name={name} component={RouteScreen} />
+      ))}
+    </Tab.Navigator>
+  );
+}

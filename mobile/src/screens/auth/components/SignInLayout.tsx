@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Card, Logo, Row, Screen, Stack } from '../../../components';
+import { useCommonText } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { createStyles } from '../../../theme';
+import { LanguageButton } from './LanguageButton';
+import { SignInHero } from './SignInHero';
+
+const FORM_WIDTH = 420;
+const HERO_WIDTH = 460;
+/** Fits both columns beside the sidebar, which stays when sign-in replaces a protected screen. */
+const TWO_COLUMN_MIN_WIDTH = 1220;
+
+/** `showsHero` applies to one column, where later steps leave the room to the keyboard. */
+export function SignInLayout({ showsHero, children }: { showsHero: boolean; children: ReactNode }) {
+  const styles = useStyles();
+  const common = useCommonText();
+  const navigation = useAppNavigation();
+  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const canGoBack = navigation.canGoBack();
+
+  return (
+    <Screen
+      title={common('appName')}
+      showBack={canGoBack}
+      leading={canGoBack ? undefined : <Logo size={44} />}
+      actions={<LanguageButton />}
+      width="wide"
+    >
+      <Row justify="center" gap="hero" style={hasTwoColumns && styles.columns}>
+        {hasTwoColumns && (
+          <Stack style={styles.hero}>
+            <SignInHero large />
+          </Stack>
+        )}
+        <Stack gap="lg" style={styles.form}>
+          {showsHero && !hasTwoColumns && <SignInHero />}
+          <Card padding={hasTwoColumns ? 'xxl' : 'lg'}>{children}</Card>
+        </Stack>
+      </Row>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  columns: { flexGrow: 1 },
+  hero: { width: HERO_WIDTH },
+  form: { flex: 1, maxWidth: FORM_WIDTH },
+}));

@@ -1,0 +1,14 @@
+import { defineRoutes } from '../../navigation/defineRoutes';
+
+export type ChatParams = {
+  Chats: undefined;
+  Conversation: { conversationId: string; productId?: string; orderId?: string };
+  /** Without `storeId`, opens official support. */
+  NewConversation: { storeId?: string; productId?: string; orderId?: string } | undefined;
+};
+
+export const chatRoutes = defineRoutes<ChatParams>(() => import('./screens'), {
+  Chats: { path: 'chats', tab: 'Chats', signedIn: true },
+  Conversation: { path: 'chats/:conversationId', tab: 'Chats', signedIn: true },
+  NewConversation: { path: 'chats/new', tab: 'Chats', signedIn: true },
+});

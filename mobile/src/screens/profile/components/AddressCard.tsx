@@ -1,0 +1,58 @@
+import type { Address } from '@nahar/shared/accounts/types';
+import { useState } from 'react';
+import { useDeleteAddressMutation } from '../../../api/accountApi';
+import { Card, ConfirmDialog, IconButton, IconDisc, Row, Stack, Text } from '../../../components';
+import { useCommonText, useErrorMessage, useFormat } from '../../../i18n';
+import { useProfileText } from '../../../i18n/profile';
+
+export function AddressCard({ address, onEdit }: { address: Address; onEdit: () => void }) {
+  const t = useProfileText();
+  const common = useCommonText();
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const [deleteAddress, { isLoading, error }] = useDeleteAddressMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function confirmDeletion() {
+    const result = await deleteAddress(address.id);
+    if (!result.error) setIsConfirming(false);
+  }
+
+  return (
+    <Card>
+      <Row gap="md" align="start">
+        <IconDisc name="map-marker" />
+        <Stack flex gap="none">
+          <Text variant="subheading">
+            {format.governorate(address.governorate)} · {address.city}
+          </Text>
+          <Text userText variant="small" tone="secondary">
+            {address.details}
+          </Text>
+        </Stack>
+        <Row gap="none">
+          <IconButton variant="plain" icon="pencil-outline" label={t('addresses.edit')} onPress={onEdit} />
+          <IconButton
+            requiresNetwork
+            variant="plain"
+            tone="error"
+            icon="trash-can-outline"
+            label={t('addresses.delete')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </Row>
+      </Row>
+      <ConfirmDialog
+        destructive
+        visible={isConfirming}
+        title={t('addresses.deleteTitle')}
+        message={address.details}
+        confirmLabel={common('delete')}
+        loading={isLoading}
+        error={error && getErrorMessage(error)}
+        onConfirm={confirmDeletion}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+import { defineRoutes } from '../../navigation/defineRoutes';
+
+export type ReviewsParams = {
+  Reviews: { productId?: string; storeId?: string };
+};
+
+export const reviewsRoutes = defineRoutes<ReviewsParams>(() => import('./screens'), {
+  Reviews: { path: 'reviews', tab: 'Home' },
+});

@@ -1,0 +1,9 @@
+import { defineRoutes } from '../../navigation/defineRoutes';
+
+export type StoreApplicationParams = {
+  StoreApplication: undefined;
+};
+
+export const storeApplicationRoutes = defineRoutes<StoreApplicationParams>(() => import('./screens'), {
+  StoreApplication: { path: 'open-store', tab: 'Profile', signedIn: true },
+});

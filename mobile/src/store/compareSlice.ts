@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const compareSlice = createSlice({ name: 'compare', initialState: {}, reducers: {} });

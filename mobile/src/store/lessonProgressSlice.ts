@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const lessonProgressSlice = createSlice({ name: 'lessonProgress', initialState: {}, reducers: {} });

@@ -1,0 +1,42 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { cartSlice } from './cartSlice';
+import { chatDraftsSlice } from './chatDraftsSlice';
+import { checkoutSlice } from './checkoutSlice';
+import { compareSlice } from './compareSlice';
+import { connectionSlice } from './connectionSlice';
+import { lessonProgressSlice } from './lessonProgressSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { recentSlice } from './recentSlice';
+import { sessionSlice, signedIn, signedOut } from './sessionSlice';
+
+/** Slices that belong to one account. A guest's carry over to the account that signs in. */
+const ACCOUNT_SLICES = [
+  cartSlice,
+  checkoutSlice,
+  compareSlice,
+  recentSlice,
+  lessonProgressSlice,
+  chatDraftsSlice,
+] as const;
+
+export const PERSISTED_SLICES = [sessionSlice, preferencesSlice, ...ACCOUNT_SLICES] as const;
+
+const combinedReducer = combineSlices(baseApi, connectionSlice, ...PERSISTED_SLICES);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+function isAccountChange({ session }: RootState, action: UnknownAction): boolean {
+  if (!signedIn.match(action)) return signedOut.match(action);
+  const previousUserId = session.user?.id ?? session.expiredUserId;
+  return previousUserId !== null && previousUserId !== action.payload.id;
+}
+
+function resetAccountSlices(state: RootState): RootState {
+  const initialStates = ACCOUNT_SLICES.map((slice) => [slice.reducerPath, slice.getInitialState()]);
+  return { ...state, ...Object.fromEntries(initialStates) };
+}
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return combinedReducer(state && isAccountChange(state, action) ? resetAccountSlices(state) : state, action);
+}
