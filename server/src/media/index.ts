@@ -1,3 +1,4 @@
 import type { ServerModule } from '../platform/server-module';
+import { mediaRoutes } from './routes';
 
-export const mediaModule: ServerModule = { name: 'media', routes: [] };
+export const mediaModule: ServerModule = { name: 'media', routes: mediaRoutes };

@@ -15,3 +15,8 @@ export function getMediaId(photoUrl: string): string | undefined {
 export function getCardPhotoUrl(photoUrl: string): string {
   return photoUrl.replace(/full\.webp$/, 'card.webp');
 }
+
+/** A private photo is served only with a bearer token. */
+export function isPrivateKind(kind: MediaKind): boolean {
+  return kind === 'licence' || kind === 'chat';
+}
