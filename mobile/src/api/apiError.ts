@@ -25,6 +25,6 @@ export function toApiError(error: unknown): ApiError {
 
 const GENERIC_CODES = ['unauthenticated', 'forbidden', 'not_found', 'too_large', 'rate_limited'] as const;
 
-function getCodeForStatus(status: number): ErrorCode {
+export function getCodeForStatus(status: number): ErrorCode {
   return GENERIC_CODES.find((code) => ERROR_STATUS[code] === status) ?? 'unavailable';
 }

@@ -1,2 +1,3 @@
 export const REQUEST_TIMEOUT_MS = 20_000;
 export const SOCKET_ACK_TIMEOUT_MS = 10_000;
+export const DOWNLOAD_TIMEOUT_MS = 120_000;
