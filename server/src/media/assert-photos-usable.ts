@@ -18,6 +18,7 @@ interface PhotoUsage {
 
 /**
  * Throws `invalid_input` unless every new URL is a photo of `kind` that `userId` uploaded.
+ * Lesson photos are shared between admins, the only callers with that kind.
  * It also marks the photos as used, so that the clean-up job cannot delete one while it is being attached.
  */
 export async function assertPhotosUsable(
@@ -32,7 +33,7 @@ export async function assertPhotosUsable(
     .set({ usedAt: sql`now()` })
     .where(equalsAny('id', [...newUrls].map(getMediaId)))
     .where('kind', '=', kind)
-    .where('uploaderId', '=', userId)
+    .$if(kind !== 'lesson', (query) => query.where('uploaderId', '=', userId))
     .returning('id')
     .execute();
   if (usablePhotos.length < newUrls.size) throw createFieldError(field, 'invalid');
