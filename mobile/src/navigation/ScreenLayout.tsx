@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ScreenError } from './ScreenError';
 
 class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
@@ -15,7 +17,19 @@ class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: un
   }
 }
 
+/** In a browser, a tab that was left stays behind the current one, where the keyboard would reach it. */
+function ScreenVisibility({ children }: { children: ReactNode }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={[styles.screen, isHidden && styles.hidden]}>{children}</View>;
+}
+
 /** A navigator's `screenLayout`: confines a rendering error to its screen. */
 export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return (
+    <ScreenVisibility>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </ScreenVisibility>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { visibility: 'hidden' } });

@@ -1,4 +1,5 @@
-import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { baseApi } from '../api/baseApi';
 import { cartSlice } from './cartSlice';
 import { chatDraftsSlice } from './chatDraftsSlice';
@@ -26,6 +27,9 @@ const combinedReducer = combineSlices(baseApi, connectionSlice, ...PERSISTED_SLI
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
+/** Another browser tab changed the persisted slices. */
+export const storedStateReceived = createAction<Partial<RootState>>('storedStateReceived');
+
 function isAccountChange({ session }: RootState, action: UnknownAction): boolean {
   if (!signedIn.match(action)) return signedOut.match(action);
   const previousUserId = session.user?.id ?? session.expiredUserId;
@@ -38,5 +42,7 @@ function resetAccountSlices(state: RootState): RootState {
 }
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && storedStateReceived.match(action))
+    return copyWithStructuralSharing(state, { ...state, ...action.payload });
   return combinedReducer(state && isAccountChange(state, action) ? resetAccountSlices(state) : state, action);
 }

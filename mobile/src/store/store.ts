@@ -9,21 +9,18 @@ import { PERSISTED_SLICES, rootReducer } from './rootReducer';
 const STORAGE_VERSION = 1;
 const STORAGE_MIGRATIONS: MigrationManifest = {};
 
-const persistedReducer = persistReducer(
-  {
-    key: 'nahar',
-    storage: AsyncStorage,
-    version: STORAGE_VERSION,
-    migrate: createMigrate(STORAGE_MIGRATIONS),
-    whitelist: PERSISTED_SLICES.map((slice) => slice.reducerPath),
-    // With a timeout, a slow read would start from the initial state and overwrite the stored one.
-    timeout: 0,
-  },
-  rootReducer,
-);
+export const PERSIST_CONFIG = {
+  key: 'nahar',
+  storage: AsyncStorage,
+  version: STORAGE_VERSION,
+  migrate: createMigrate(STORAGE_MIGRATIONS),
+  whitelist: PERSISTED_SLICES.map((slice) => slice.reducerPath),
+  // With a timeout, a slow read would start from the initial state and overwrite the stored one.
+  timeout: 0,
+};
 
 export const store = configureStore({
-  reducer: persistedReducer,
+  reducer: persistReducer(PERSIST_CONFIG, rootReducer),
   middleware: (getDefaultMiddleware) =>
     // Uploads and redux-persist dispatch files and functions, and both checks traverse every cached page.
     getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }).concat(

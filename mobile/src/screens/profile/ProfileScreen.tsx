@@ -10,6 +10,7 @@ import { CartButton, InboxButton } from '../../navigation/HeaderButtons';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountCard } from './components/AccountCard';
 import { AppearanceSection } from './components/AppearanceSection';
+import { ExportDataRow } from './components/ExportDataRow';
 import { ProfileSection } from './components/ProfileSection';
 import { SignOutSection } from './components/SignOutSection';
 import { StoresSection } from './components/StoresSection';
@@ -72,6 +73,7 @@ export function ProfileScreen({ navigation: { navigate } }: ScreenProps<'Profile
             title={t('notifications.title')}
             onPress={() => navigate('NotificationSettings')}
           />
+          <ExportDataRow />
         </ProfileSection>
       )}
       <AppearanceSection />

@@ -1,6 +1,6 @@
 import { BANNER_COLORS, withTint } from '@nahar/shared/tokens/colors';
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CategoryArt, Icon, Row, Stack, Text } from '../../../components';
 import { useAuthText } from '../../../i18n/auth';
 import { createStyles } from '../../../theme';
@@ -13,7 +13,7 @@ const BENEFITS = [
 ] as const;
 
 /** The sun rising behind a solar system. `size` is the height of the drawing. */
-function Sunrise({ size }: { size: number }) {
+export function Sunrise({ size }: { size: number }) {
   const styles = useStyles();
   const getDiscSize = (radius: number) => ({ width: radius * 2, height: radius * 2, bottom: -radius });
   return (
@@ -36,10 +36,11 @@ function Sunrise({ size }: { size: number }) {
 
 export function SignInHero({ large = false }: { large?: boolean }) {
   const t = useAuthText();
+  const { width, height } = useWindowDimensions();
   return (
-    <Stack gap={large ? 'xxl' : 'md'}>
-      <Sunrise size={large ? 230 : 144} />
-      <Text variant={large ? 'display' : 'heading'} align="center">
+    <Stack gap={large ? 'xxl' : 'lg'}>
+      <Sunrise size={large ? 230 : Math.min(width * 0.45, height * 0.2, 200)} />
+      <Text variant={large ? 'headline' : 'heading'} align="center">
         {t('headline')}
       </Text>
       <Row align="start" gap="xs">

@@ -5,7 +5,7 @@ import { useCommonText } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { createStyles } from '../../../theme';
 import { LanguageButton } from './LanguageButton';
-import { SignInHero } from './SignInHero';
+import { SignInHero, Sunrise } from './SignInHero';
 
 const FORM_WIDTH = 420;
 const HERO_WIDTH = 460;
@@ -28,14 +28,14 @@ export function SignInLayout({ showsHero, children }: { showsHero: boolean; chil
       actions={<LanguageButton />}
       width="wide"
     >
-      <Row justify="center" gap="hero" style={hasTwoColumns && styles.columns}>
+      <Row justify="center" gap="hero" style={(hasTwoColumns || showsHero) && styles.centered}>
         {hasTwoColumns && (
           <Stack style={styles.hero}>
             <SignInHero large />
           </Stack>
         )}
-        <Stack gap="lg" style={styles.form}>
-          {showsHero && !hasTwoColumns && <SignInHero />}
+        <Stack gap="xl" style={styles.form}>
+          {!hasTwoColumns && (showsHero ? <SignInHero /> : <Sunrise size={88} />)}
           <Card padding={hasTwoColumns ? 'xxl' : 'lg'}>{children}</Card>
         </Stack>
       </Row>
@@ -44,7 +44,7 @@ export function SignInLayout({ showsHero, children }: { showsHero: boolean; chil
 }
 
 const useStyles = createStyles(() => ({
-  columns: { flexGrow: 1 },
+  centered: { flexGrow: 1 },
   hero: { width: HERO_WIDTH },
   form: { flex: 1, maxWidth: FORM_WIDTH },
 }));
