@@ -1,3 +1,8 @@
 import type { ServerModule } from '../platform/server-module';
+import { listingRoutes } from './listing-routes';
+import { storeProductRoutes } from './store-product-routes';
 
-export const catalogueModule: ServerModule = { name: 'catalogue', routes: [] };
+export const catalogueModule: ServerModule = {
+  name: 'catalogue',
+  routes: [...listingRoutes, ...storeProductRoutes],
+};

@@ -34,12 +34,27 @@ export interface Product {
   active: boolean;
 }
 
-export interface ProductCard extends Omit<
-  Product,
-  'description' | 'warrantyMonths' | 'photos' | 'specs' | 'active'
-> {
+export interface ProductCard extends Omit<Product, 'description' | 'warrantyMonths' | 'photos' | 'active'> {
+  /** Only the specs that the capacity tag and the unit price need. */
+  specs: ProductSpecs;
   photo: string | null;
   store: StoreSummary;
   /** Terms for the requested governorate; null when the store does not deliver there. */
   delivery: DeliveryTerms | null;
+}
+
+/** A product as buyers see it. It can be used wherever a `ProductCard` is expected. */
+export interface ListedProduct extends Product, ProductCard {}
+
+export interface ProductDetail extends ListedProduct {
+  /** Other stores' offers: those that can be ordered first, then by price plus delivery. */
+  sameModel: ProductCard[];
+  /** The cheapest in-stock, deliverable offer among this product and `sameModel`; null without other offers. */
+  cheapestProductId: string | null;
+}
+
+/** A product as its store sees it. */
+export interface StoreProduct extends Product {
+  /** Set when an admin has hidden the product from buyers. */
+  hiddenReason: string | null;
 }

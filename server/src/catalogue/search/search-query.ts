@@ -1,0 +1,44 @@
+import { CATEGORIES, type Category } from '@nahar/shared/catalogue/types';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isNumberWord, splitSegments } from './split-words';
+import { findTerm, tokenizeText, type Token } from './tokenize-text';
+import { UNIT_SPELLINGS } from './trade-terms';
+
+/** Reads `585w` as the capacity `585 & watt`. */
+function buildCapacityQuery([amount = '', unit = '', ...remainingSegments]: string[]): string | undefined {
+  const unitTerm = findTerm(unit) ?? '';
+  const isCapacity = isNumberWord(amount) && unitTerm in UNIT_SPELLINGS && remainingSegments.length === 0;
+  return isCapacity ? `${amount} & ${unitTerm}` : undefined;
+}
+
+/** Reads `tiger-neo` as the separate words `tiger & neo`. */
+function buildHyphenatedQuery(word: string): string | undefined {
+  const parts = word.split('-').map((part) => splitSegments(part).join(''));
+  return parts.length > 1 ? parts.filter(Boolean).join(' & ') : undefined;
+}
+
+/** A trade term or a number must match whole, so that `100` does not find `1000`. Other words match as prefixes. */
+function buildTokenQuery({ text, term }: Token): string {
+  if (term) return term;
+  if (isNumberWord(text)) return text;
+  const segments = splitSegments(text);
+  const alternatives = [`${segments.join('')}:*`, buildCapacityQuery(segments), buildHyphenatedQuery(text)];
+  return `(${alternatives.filter(Boolean).join(' | ')})`;
+}
+
+/** Returns the `tsquery` text that requires every word of `searchText`; empty when it has no words. */
+export function buildSearchQuery(searchText: string): string {
+  return [...new Set(tokenizeText(searchText).map(buildTokenQuery))].join(' & ');
+}
+
+export function buildSearchCondition(vectorColumn: string, searchText: string): RawBuilder<SqlBool> {
+  const query = buildSearchQuery(searchText);
+  return query ? sql`${sql.ref(vectorColumn)} @@ ${query}::tsquery` : sql`false`;
+}
+
+/** Returns the first category that `searchText` names. */
+export function findNamedCategory(searchText: string): Category | undefined {
+  return tokenizeText(searchText).flatMap(({ term }) =>
+    CATEGORIES.filter((category) => category === term),
+  )[0];
+}
