@@ -1,6 +1,7 @@
 import type { User } from '@nahar/shared/accounts/types';
 import type { MoveOrderInput } from '@nahar/shared/orders/schemas';
 import type { Order } from '@nahar/shared/orders/types';
+import { recordAuditEntry } from '../admin/record-audit-entry';
 import { createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { runTransaction } from '../platform/database/transaction';
@@ -31,6 +32,16 @@ export function moveOrder(
     const order = await lockOrder(transaction, orderId);
     const parties = await authorizeOrderParties(transaction, user, order);
     const movedOrder = await applyTransition(transaction, order, { userId: user.id, parties }, input);
+    if (movedOrder.history.at(-1)?.byParty === 'admin') {
+      await recordAuditEntry(transaction, {
+        actorId: user.id,
+        action: 'order_ended',
+        storeId: order.storeId,
+        subjectUserId: order.buyerId,
+        label: String(order.number),
+        reason: input.reason,
+      });
+    }
     return toPartyView(transaction, movedOrder, parties);
   });
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { User } from '@nahar/shared/accounts/types';
 import type { PlaceOrdersInput } from '@nahar/shared/orders/schemas';
 import type { Order, QuoteGroup } from '@nahar/shared/orders/types';
@@ -6,13 +7,12 @@ import { changeStock } from '../catalogue/change-stock';
 import { lockUser } from '../accounts/users';
 import { ApiError, createRateLimitError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
-import { equalsAny, toJsonb } from '../platform/database/expressions';
+import { toJsonb } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
-import { createHash } from 'node:crypto';
 import { announceOrderStatus } from './announce-order-status';
 import { assertOrderable } from './assert-orderable';
 import { quoteItems } from './quote-items';
-import { selectOrders, toOrder } from './select-orders';
+import { findCheckout, readOrders } from './checkouts';
 
 function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrdersInput): string {
   const lines = items.map(({ productId, qty }) => `${productId}:${qty}`).sort();
@@ -70,14 +70,6 @@ async function createOrder(
   return id;
 }
 
-async function readOrders(context: ServerContext, orderIds: string[]): Promise<Order[]> {
-  const rows = await selectOrders(context)
-    .where(equalsAny('orders.id', orderIds))
-    .orderBy('orders.id')
-    .execute();
-  return rows.map(toOrder);
-}
-
 /** Places one order per store, all or none. A repeat with the same idempotency key returns the same orders. */
 export function placeOrders(
   context: ServerContext,
@@ -89,12 +81,7 @@ export function placeOrders(
   return runTransaction(context, async (transaction) => {
     // The lock makes a concurrent repeat wait here until the first request's checkout row is visible.
     const { orderingBlocked } = await lockUser(transaction, buyer.id);
-    const previousCheckout = await transaction.database
-      .selectFrom('checkouts')
-      .select(['requestHash', 'orderIds'])
-      .where('buyerId', '=', buyer.id)
-      .where('idempotencyKey', '=', idempotencyKey)
-      .executeTakeFirst();
+    const previousCheckout = await findCheckout(transaction, buyer.id, idempotencyKey);
     if (previousCheckout?.requestHash === requestHash)
       return readOrders(transaction, previousCheckout.orderIds);
     if (previousCheckout)

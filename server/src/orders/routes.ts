@@ -11,13 +11,15 @@ import { requireUser } from '../accounts/access';
 import { allowAnyone, defineRoute } from '../platform/http/route';
 import { validateInput } from '../platform/validate-input';
 import { requireStore } from '../stores/access';
+import { listCheckoutOrders } from './checkouts';
 import { getOrder } from './get-order';
 import { listBuyerOrders, listStoreOrders } from './list-orders';
 import { moveOrder } from './move-order';
 import { placeOrders } from './place-orders';
 import { quoteItems } from './quote-items';
 
-const checkoutHeadersSchema = object({ idempotencyKey: createTextField(255).required() });
+const idempotencyKeyField = createTextField(255).required();
+const checkoutHeadersSchema = object({ idempotencyKey: idempotencyKeyField });
 
 export const orderRoutes = [
   defineRoute({
@@ -48,6 +50,16 @@ export const orderRoutes = [
     access: requireUser,
     query: buyerOrdersQuerySchema,
     handle: (context, { actor, query }) => listBuyerOrders(context, actor.id, query),
+  }),
+  defineRoute({
+    method: 'GET',
+    path: '/orders/checkout',
+    summary: 'List the orders placed under an idempotency key, without placing any',
+    access: requireUser,
+    query: object({ key: idempotencyKeyField }),
+    handle: async (context, { actor, query }) => ({
+      orders: await listCheckoutOrders(context, actor.id, query.key),
+    }),
   }),
   defineRoute({
     method: 'GET',

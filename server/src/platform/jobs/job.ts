@@ -17,14 +17,20 @@ export function defineJob<Payload = unknown>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
-/** Adds a job inside the current transaction. The payload is stored, so it holds ids and no personal data. */
+/**
+ * Adds a job inside the current transaction. The payload is stored, so it holds ids and no personal data.
+ * Jobs that share a `queueName` run one at a time.
+ */
 export async function enqueueJob<Payload extends object>(
   { database }: ServerContext,
   job: Job<Payload>,
   payload: Payload,
+  { queueName }: { queueName?: string } = {},
 ): Promise<void> {
-  const maxAttempts = job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS;
-  await sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts})`.execute(
-    database,
-  );
+  await sql`
+    select from graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      queue_name => ${queueName}, max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS}
+    )
+  `.execute(database);
 }
