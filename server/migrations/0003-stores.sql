@@ -17,10 +17,17 @@ create table stores (
   policy text not null default '',
   rating_avg double precision not null default 0,
   rating_count integer not null default 0,
+  -- Verified stores first. Five prior ratings of 3.5 keep one review from outranking a long record.
+  directory_rank double precision not null generated always as (
+    verified::integer * 5 + (rating_avg * rating_count + 3.5 * 5) / (rating_count + 5)
+  ) stored,
+  submitted_at timestamptz not null default now(),
   created_at timestamptz not null default now()
 );
 
 create unique index stores_one_open_per_owner on stores (owner_id) where status <> 'closed';
+create index stores_by_status on stores (status, id);
+create index stores_directory on stores (directory_rank, id) where status = 'approved';
 
 -- user_id stays null until the invitation is accepted, so an invitation grants nothing.
 create table staff_members (
@@ -29,9 +36,11 @@ create table staff_members (
   phone text not null,
   user_id uuid references users,
   perms jsonb not null,
+  transfer_offered boolean not null default false check (user_id is not null or not transfer_offered),
   invited_at timestamptz not null default now(),
   unique (store_id, phone)
 );
 
 create index staff_members_by_user on staff_members (user_id, store_id);
 create index staff_members_by_phone on staff_members (phone);
+create unique index staff_members_one_transfer_offer on staff_members (store_id) where transfer_offered;

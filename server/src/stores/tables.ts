@@ -1,6 +1,6 @@
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import type { DeliveryOverrides, StorePermissions, StoreStatus } from '@nahar/shared/stores/types';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../platform/database/tables' {
   interface Tables {
@@ -22,6 +22,8 @@ declare module '../platform/database/tables' {
       policy: Generated<string>;
       ratingAvg: Generated<number>;
       ratingCount: Generated<number>;
+      directoryRank: GeneratedAlways<number>;
+      submittedAt: Generated<string>;
       createdAt: Generated<string>;
     };
     staffMembers: {
@@ -30,6 +32,7 @@ declare module '../platform/database/tables' {
       phone: string;
       userId: string | null;
       perms: StorePermissions;
+      transferOffered: Generated<boolean>;
       invitedAt: Generated<string>;
     };
   }

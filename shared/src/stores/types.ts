@@ -51,3 +51,26 @@ export interface StoreMembership {
   perms: StorePermissions;
   transferOffered: boolean;
 }
+
+/** One entry of the public directory. */
+export type StoreListing = StoreSummary & StoreDeliverySettings & Pick<Store, 'coverUrl' | 'about'>;
+
+export interface StaffMember {
+  id: string;
+  storeId: string;
+  phone: string;
+  /** Null, like `name`, until the invitation is accepted, so it does not reveal who has an account. */
+  userId: string | null;
+  name: string | null;
+  perms: StorePermissions;
+  transferOffered: boolean;
+  invitedAt: string;
+}
+
+export const FIRST_STEPS = ['product', 'logo', 'deliveryDays', 'policy', 'staff'] as const;
+export type FirstStep = (typeof FIRST_STEPS)[number];
+
+export interface FirstStepsProgress {
+  completed: Record<FirstStep, boolean>;
+  hasOrders: boolean;
+}
