@@ -1,6 +1,8 @@
+import allMetadata from 'libphonenumber-js/metadata.max.json';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatPhone } from '../src/phone/format-phone';
+import iraqMetadata from '../src/phone/iraq-metadata.json';
 import { parsePhone } from '../src/phone/parse-phone';
 
 test('every spelling of a mobile number parses to the same E.164 value', () => {
@@ -40,4 +42,11 @@ test.each([
 
 test('a formatted number is grouped and isolated left to right', () => {
   expect(formatPhone('+9647701234567')).toBe('\u20660770 123 4567\u2069');
+});
+
+test("iraq-metadata.json equals the installed library's entry for Iraq", () => {
+  expect([iraqMetadata.version, iraqMetadata.countries.IQ]).toEqual([
+    allMetadata.version,
+    allMetadata.countries.IQ,
+  ]);
 });

@@ -6,7 +6,7 @@ import type { RouteDefinition } from './defineRoutes';
 import { ScreenError } from './ScreenError';
 
 interface LazyScreenProps {
-  definition: RouteDefinition;
+  definition: Pick<RouteDefinition, 'loadArea' | 'getScreen'>;
   screenProps: object;
 }
 

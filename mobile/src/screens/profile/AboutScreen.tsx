@@ -7,6 +7,7 @@ import { useProfileText } from '../../i18n/profile';
 const CREDITS = [
   { key: 'solar', url: 'https://power.larc.nasa.gov/' },
   { key: 'districts', url: 'https://github.com/open-admin-data/iraq-administrative-divisions' },
+  { key: 'phones', url: 'https://github.com/google/libphonenumber' },
   { key: 'font', url: 'https://github.com/IBM/plex' },
   { key: 'icons', url: 'https://pictogrammers.com/library/mdi/' },
 ] as const;
