@@ -1,29 +1,15 @@
-import type { BatteryType, Category } from '@nahar/shared/catalogue/types';
-import type { Governorate } from '@nahar/shared/geography/governorates';
+import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
 import { defineRoutes } from '../../navigation/defineRoutes';
 
+/** Filters arrive from a URL as unchecked strings; `useFilterParams` casts them. */
 export type CatalogueParams = {
   Home: undefined;
-  Products:
-    | {
-        q?: string;
-        category?: Category;
-        batteryType?: BatteryType;
-        minWatts?: number;
-        maxWatts?: number;
-        governorate?: Governorate;
-        verified?: boolean;
-        minPrice?: number;
-        maxPrice?: number;
-        storeId?: string;
-        sort?: string;
-      }
-    | undefined;
-  Search: undefined;
+  Products: ProductFilters | undefined;
+  Search: Pick<ProductFilters, 'q'> | undefined;
   Product: { productId: string };
   Compare: undefined;
-  Stores: undefined;
-  Store: { storeId: string };
+  Stores: Pick<ProductFilters, 'q' | 'verified' | 'governorate'> | undefined;
+  Store: ProductFilters & { storeId: string; section?: 'products' | 'terms' | 'reviews' };
 };
 
 export const catalogueRoutes = defineRoutes<CatalogueParams>(() => import('./screens'), {

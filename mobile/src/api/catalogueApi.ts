@@ -1,0 +1,69 @@
+import type { Page } from '@nahar/shared/api/pagination';
+import type { ProductPage, SearchSuggestion } from '@nahar/shared/catalogue/listing';
+import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
+import type { ListedProduct, ProductCard, ProductDetail } from '@nahar/shared/catalogue/types';
+import type { Governorate } from '@nahar/shared/geography/governorates';
+import type { Store, StoreListing } from '@nahar/shared/stores/types';
+import { baseApi } from './baseApi';
+import { cursorPagination, type Cursor } from './pagination';
+
+interface DeliveryQuery {
+  governorate?: Governorate | null;
+}
+
+interface StoreFilters extends DeliveryQuery {
+  q?: string;
+  verified?: boolean;
+}
+
+const OFFLINE_CACHE = { offlineCache: 'catalogue' } as const;
+
+const catalogueApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listProducts: build.infiniteQuery<ProductPage, ProductFilters, Cursor>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) => ({ url: '/products', params: { ...queryArg, cursor: pageParam } }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+    getProduct: build.query<ProductDetail, DeliveryQuery & { productId: string }>({
+      query: ({ productId, governorate }) => ({
+        url: `/products/${encodeURIComponent(productId)}`,
+        params: { governorate },
+      }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+    listProductsByIds: build.query<{ items: ListedProduct[] }, DeliveryQuery & { ids: string[] }>({
+      query: ({ ids, governorate }) => ({
+        url: '/products/by-ids',
+        params: { ids: ids.join(','), governorate },
+      }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+    listOffers: build.query<{ items: ProductCard[] }, DeliveryQuery>({
+      query: (params) => ({ url: '/products/offers', params }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+    listSearchSuggestions: build.query<{ items: SearchSuggestion[] }, DeliveryQuery & { q: string }>({
+      query: (params) => ({ url: '/products/suggestions', params }),
+    }),
+    listPublicStores: build.infiniteQuery<Page<StoreListing>, StoreFilters, Cursor>({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg, pageParam }) => ({ url: '/stores', params: { ...queryArg, cursor: pageParam } }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+    getPublicStore: build.query<Store, string>({
+      query: (storeId) => ({ url: `/stores/${encodeURIComponent(storeId)}` }),
+      extraOptions: OFFLINE_CACHE,
+    }),
+  }),
+});
+
+export const {
+  useGetProductQuery,
+  useGetPublicStoreQuery,
+  useListOffersQuery,
+  useListProductsByIdsQuery,
+  useListProductsInfiniteQuery,
+  useListPublicStoresInfiniteQuery,
+  useListSearchSuggestionsQuery,
+} = catalogueApi;

@@ -1,0 +1,54 @@
+import { PRODUCT_SORTS, type ProductPage } from '@nahar/shared/catalogue/listing';
+import { useState } from 'react';
+import { Icon, Pressable, Row, Select, Text } from '../../../../components';
+import { useCatalogueText } from '../../../../i18n/catalogue';
+import { createStyles } from '../../../../theme';
+import type { FilterProps } from '../../hooks/useFilterParams';
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { FacetChips } from './FacetChips';
+import { FilterDialog } from './FilterDialog';
+import { FlagSwitch } from './FlagSwitch';
+
+/** Every filter and sort control above a product grid. `firstPage` carries the counts. */
+export function FilterBar({
+  firstPage,
+  ...filterProps
+}: FilterProps & { firstPage: ProductPage | undefined }) {
+  const { filters, onChange } = filterProps;
+  const t = useCatalogueText();
+  const styles = useStyles();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <>
+      {firstPage?.facets && <FacetChips facets={firstPage.facets} {...filterProps} />}
+      <Row gap="md">
+        <Pressable onPress={() => setIsDialogOpen(true)} style={styles.filterButton}>
+          <Icon name="tune-variant" />
+          <Text variant="label">{t('filters.title')}</Text>
+        </Pressable>
+        <Row flex>
+          <Select
+            variant="inline"
+            icon="swap-vertical"
+            label={t('filters.sort')}
+            options={PRODUCT_SORTS.map((value) => ({ value, label: t(`sorts.${value}`) }))}
+            value={filters.sort ?? 'relevance'}
+            onChange={(sort) => onChange({ sort })}
+            style={styles.sort}
+          />
+        </Row>
+        {!filters.storeId && <FlagSwitch name="verified" {...filterProps} />}
+      </Row>
+      <ActiveFilterChips {...filterProps} />
+      {isDialogOpen && (
+        <FilterDialog firstPage={firstPage} onClose={() => setIsDialogOpen(false)} {...filterProps} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing, sizes }) => ({
+  filterButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
+  sort: { flexShrink: 1 },
+}));

@@ -1,0 +1,72 @@
+import { UNIT_LABELS } from '@nahar/shared/catalogue/labels';
+import type { ProductFacets } from '@nahar/shared/catalogue/listing';
+import { formatMeasurement } from '@nahar/shared/catalogue/spec-values';
+import {
+  formatWattBand,
+  getWattBands,
+  isWithinWattRange,
+  type WattBand,
+} from '@nahar/shared/catalogue/watt-bands';
+import { isolateLtr } from '@nahar/shared/text/bidi';
+import { Chip, ChipRow } from '../../../../components';
+import { useCommonText, useLanguage } from '../../../../i18n';
+import type { FilterProps } from '../../hooks/useFilterParams';
+import { findSelectedBand, getExactWatts, sumCounts } from './refinements';
+
+/** A row of watt bands and, once a band is chosen, a row of the exact wattages within it. */
+export function WattChips({ facets, filters, onChange }: FilterProps & { facets: ProductFacets }) {
+  const t = useCommonText();
+  const language = useLanguage();
+  const selectedBand = findSelectedBand(filters);
+  const exactWatts = getExactWatts(filters);
+  const bands = getWattBands(filters.category).filter(
+    (band) => facets.wattBand[band.key] || band === selectedBand,
+  );
+  if (bands.length === 0) return null;
+
+  const wattages = [...new Set([...Object.keys(facets.watts).map(Number), exactWatts ?? 0])]
+    .filter((watts) => selectedBand && isWithinWattRange(watts, selectedBand))
+    .sort((first, second) => first - second);
+  const hasWattFilter = filters.minWatts !== undefined || filters.maxWatts !== undefined;
+
+  function selectRange(range?: Omit<WattBand, 'key'>) {
+    onChange({ minWatts: range?.minWatts, maxWatts: range?.maxWatts });
+  }
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t('all')}
+          count={sumCounts(facets.wattBand)}
+          selected={!hasWattFilter}
+          onPress={selectRange}
+        />
+        {bands.map((band) => (
+          <Chip
+            key={band.key}
+            label={`${isolateLtr(formatWattBand(band))} ${UNIT_LABELS.watt[language]}`}
+            count={facets.wattBand[band.key] ?? 0}
+            selected={band === selectedBand}
+            onPress={() => selectRange(band)}
+          />
+        ))}
+      </ChipRow>
+      {wattages.length > 0 && (
+        <ChipRow key={selectedBand?.key}>
+          {wattages.map((watts) => (
+            <Chip
+              key={watts}
+              label={formatMeasurement(watts, UNIT_LABELS.watt, language)}
+              count={facets.watts[watts] ?? 0}
+              selected={watts === exactWatts}
+              onPress={() =>
+                selectRange(watts === exactWatts ? selectedBand : { minWatts: watts, maxWatts: watts })
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { StoreListing } from '@nahar/shared/stores/types';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  getVisibleData,
+  HorizontalScroll,
+  ListRow,
+  Rating,
+  Row,
+  SectionTitle,
+  Skeleton,
+  Stack,
+  StoreAvatar,
+  StoreName,
+  Text,
+  type PagedQuery,
+} from '../../../../components';
+import { useCommonText } from '../../../../i18n';
+import { useCatalogueText } from '../../../../i18n/catalogue';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useDeliveryText } from '../../hooks/useDeliveryText';
+import { SectionError } from './SectionError';
+
+const MAX_STORE_COUNT = 10;
+const CARD_HEIGHT = 60;
+const MAX_NAME_WIDTH = 200;
+
+export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
+  const common = useCommonText();
+  const t = useCatalogueText();
+  const navigation = useAppNavigation();
+  const { describeCoverage } = useDeliveryText();
+  const stores = getVisibleData(query)?.pages[0]?.items.slice(0, MAX_STORE_COUNT);
+  const openDirectory = () => navigation.navigate('Stores');
+
+  function renderStores() {
+    if (!stores) return query.error ? <SectionError query={query} /> : <Skeleton height={CARD_HEIGHT} />;
+    if (stores.length === 0)
+      return <ListRow icon="storefront-outline" title={t('home.allStores')} onPress={openDirectory} />;
+    return (
+      <HorizontalScroll>
+        {stores.map((store) => (
+          <Card
+            key={store.id}
+            role="link"
+            padding="sm"
+            onPress={() => navigation.navigate('Store', { storeId: store.id })}
+          >
+            <Row>
+              <StoreAvatar store={store} />
+              <Stack gap="none" style={styles.details}>
+                <StoreName store={store} variant="label" />
+                <Row gap="xs">
+                  <Rating average={store.ratingAvg} count={store.ratingCount} />
+                  <Text
+                    variant="caption"
+                    tone="muted"
+                    numberOfLines={1}
+                  >{`· ${describeCoverage(store.governorates)}`}</Text>
+                </Row>
+              </Stack>
+            </Row>
+          </Card>
+        ))}
+      </HorizontalScroll>
+    );
+  }
+
+  return (
+    <Stack gap="sm">
+      <SectionTitle
+        title={t('home.verifiedStores')}
+        action={{ label: common('seeAll'), onPress: openDirectory }}
+      />
+      {renderStores()}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ details: { maxWidth: MAX_NAME_WIDTH } });
