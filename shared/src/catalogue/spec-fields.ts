@@ -55,7 +55,9 @@ function createSpecField(spec: SpecDefinition): Schema {
   return spec.type === 'boolean' ? createBooleanField() : specTextField;
 }
 
-const TYPED_SPEC_FIELDS = new Map<string, Schema>(SPEC_KEYS.map((key) => [key, createSpecField(SPECS[key])]));
+export const TYPED_SPEC_FIELDS = new Map<string, Schema>(
+  SPEC_KEYS.map((key) => [key, createSpecField(SPECS[key])]),
+);
 
 function getExtraRowField(value: unknown): Schema {
   if (typeof value === 'number') return decimalField;
