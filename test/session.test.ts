@@ -5,7 +5,7 @@ import { useBrowser } from './support/use-browser';
 import { waitForSocketCount } from './support/wait-for-socket-count';
 
 const { server, openPage } = await useBrowser();
-const store = await server.createStore();
+const store = await server.createStore({ verified: true });
 const product = await server.createProduct(store, { title: 'Jinko panel' });
 
 afterEach(() => vi.useRealTimers());
@@ -40,7 +40,7 @@ test('five requests that meet an expired token share one refresh and all succeed
   const user = await server.createUser();
   const page = await openPage({ user, viewport: 'wide' });
   await waitForSocketCount(server, user, 1);
-  await page.waitForLoadState('networkidle');
+  await waitForText(page, store.name);
   const responses = [];
   page.on('response', (response) => responses.push(response));
   const getUrls = (status) =>

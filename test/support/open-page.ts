@@ -57,9 +57,21 @@ function collectConsoleErrors(page) {
   return consoleErrors;
 }
 
+function trackPendingRequests(page) {
+  const pendingRequests = new Set();
+  page.on('request', (request) => {
+    if (request.isNavigationRequest()) pendingRequests.clear();
+    pendingRequests.add(request);
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  return pendingRequests;
+}
+
 /**
  * Opens the app in a new browser profile, as `user` or as a guest. `firstVisit` starts with empty storage.
- * Returns the Playwright page with `consoleErrors`, `setOffline`, `cutSocket` and `restoreSocket` added.
+ * Returns the Playwright page with `consoleErrors`, `pendingRequests`, `setOffline`, `cutSocket` and
+ * `restoreSocket` added.
  */
 export async function openPage(
   browser,
@@ -93,9 +105,11 @@ export async function openPage(
 
   const page = await context.newPage();
   const consoleErrors = collectConsoleErrors(page);
+  const pendingRequests = trackPendingRequests(page);
   await page.goto(path);
   return Object.assign(page, socketControl, {
     consoleErrors,
+    pendingRequests,
     setOffline: (offline) => context.setOffline(offline),
   });
 }

@@ -17,3 +17,31 @@ export async function findAxeViolations(page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
+
+/** Returns the text and controls that extend past a side of the window, outside any horizontal scroller. */
+export function findOverflowingElements(page) {
+  return page.evaluate(() => {
+    const elements = [...document.querySelectorAll('#root *')];
+    const scrollers = elements.filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowX));
+    return elements
+      .filter(
+        (element) =>
+          element.matches('button, input, textarea') || element.firstChild?.nodeType === Node.TEXT_NODE,
+      )
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+      .filter((element) => !scrollers.some((scroller) => scroller !== element && scroller.contains(element)))
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < -1 || right > window.innerWidth + 1;
+      })
+      .map((element) => element.textContent || element.ariaLabel);
+  });
+}
+
+/** Returns visible translation keys, error codes, unfilled parameters and missing values. */
+export async function findUntranslatedText(page) {
+  const text = await page.locator('#root').innerText();
+  return (
+    text.match(/\{\{\w*|\b(?:undefined|null|NaN)\b|\b[a-z]{2,}(?:[._][a-z]{2,}|[A-Z][a-z]{2,})+\b/g) ?? []
+  );
+}

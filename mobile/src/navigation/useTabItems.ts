@@ -1,7 +1,7 @@
 import type { IconName, NavigationItem } from '../components';
 import { useNavigationText } from '../i18n/navigation';
+import { useUnreadChatCount } from '../screens/chat/hooks/useUnreadChatCount';
 import { openTab } from './navigationRef';
-import { findRoute } from './routes';
 import { TAB_NAMES, type TabName } from './tabs';
 
 const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }> = {
@@ -11,8 +11,6 @@ const TAB_ICONS: Record<TabName, { icon: IconName; activeIcon: IconName }> = {
   Learn: { icon: 'school-outline', activeIcon: 'school' },
   Profile: { icon: 'account-outline', activeIcon: 'account' },
 };
-
-const useUnreadChatCount = findRoute('Chats')?.useBadgeCount ?? (() => 0);
 
 /** The items of the tab bar and of the sidebar. */
 export function useTabItems(activeTab: string | undefined): NavigationItem[] {

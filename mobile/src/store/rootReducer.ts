@@ -7,6 +7,7 @@ import { checkoutSlice } from './checkoutSlice';
 import { compareSlice } from './compareSlice';
 import { connectionSlice } from './connectionSlice';
 import { lessonProgressSlice } from './lessonProgressSlice';
+import { plannerSlice } from './plannerSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recentSlice } from './recentSlice';
 import { sessionSlice, signedIn, signedOut } from './sessionSlice';
@@ -18,6 +19,7 @@ const ACCOUNT_SLICES = [
   compareSlice,
   recentSlice,
   lessonProgressSlice,
+  plannerSlice,
   chatDraftsSlice,
 ] as const;
 

@@ -1,3 +1,4 @@
+import { foldText } from '@nahar/shared/catalogue/fold-text';
 import { DISTRICTS } from '@nahar/shared/geography/districts';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { useFormikContext } from 'formik';
@@ -11,10 +12,6 @@ interface AddressValues {
   city: string;
 }
 
-function foldName(name: string): string {
-  return name.trim().toLowerCase();
-}
-
 /** The `governorate`, `city` and `details` fields of the enclosing Formik form. */
 export function AddressFields() {
   const t = useAddressText();
@@ -22,7 +19,7 @@ export function AddressFields() {
   const { values, setFieldValue } = useFormikContext<AddressValues>();
   const districts = values.governorate ? DISTRICTS[values.governorate] : [];
   const suggestions = districts
-    .filter(({ ar, en }) => foldName(`${ar} ${en}`).includes(foldName(values.city)))
+    .filter(({ ar, en }) => foldText(`${ar} ${en}`).includes(foldText(values.city.trim())))
     .map((district) => district[language])
     .filter((name) => name !== values.city);
 
