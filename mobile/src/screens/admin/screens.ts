@@ -1,1 +1,1 @@
-export {};
+export { AdminScreen } from './AdminScreen';

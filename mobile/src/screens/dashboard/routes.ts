@@ -1,9 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import { defineRoutes } from '../../navigation/defineRoutes';
+
+export type DashboardTabParams = {
+  StoreOrders: { orderId?: string } | undefined;
+  StoreProducts: { filter?: string } | undefined;
+  StoreChats: { conversationId?: string } | undefined;
+  StoreReports: { from?: string; to?: string } | undefined;
+  StoreStaff: undefined;
+};
+
+export type DashboardStackParams = {
+  DashboardTabs: NavigatorScreenParams<DashboardTabParams> | undefined;
+  ProductForm: { productId?: string } | undefined;
+  ImportProducts: undefined;
+  CannedReplies: undefined;
+  StoreSupport: undefined;
+  FirstSteps: undefined;
+  StoreSettings: undefined;
+  StoreProfile: undefined;
+  StoreDelivery: undefined;
+  StorePolicy: undefined;
+  StoreTransfer: undefined;
+};
 
 export type DashboardParams = {
   Dashboard: { storeId: string };
 };
 
 export const dashboardRoutes = defineRoutes<DashboardParams>(() => import('./screens'), {
-  Dashboard: { path: 'dashboard/:storeId', tab: 'Profile', signedIn: true, fullWindow: true, screens: {} },
+  Dashboard: {
+    path: 'dashboard/:storeId',
+    tab: 'Profile',
+    signedIn: true,
+    fullWindow: true,
+    initialRouteName: 'DashboardTabs',
+    screens: {
+      DashboardTabs: {
+        screens: {
+          StoreOrders: 'orders/:orderId?',
+          StoreProducts: 'products',
+          StoreChats: 'chats/:conversationId?',
+          StoreReports: 'reports',
+          StoreStaff: 'staff',
+        },
+      },
+      ProductForm: 'products/form/:productId?',
+      ImportProducts: 'products/import',
+      CannedReplies: 'canned-replies',
+      StoreSupport: 'support',
+      FirstSteps: 'first-steps',
+      StoreSettings: 'settings',
+      StoreProfile: 'settings/profile',
+      StoreDelivery: 'settings/delivery',
+      StorePolicy: 'settings/policy',
+      StoreTransfer: 'settings/transfer',
+    },
+  },
 });

@@ -1,1 +1,2 @@
-export {};
+export { StoreApplicationScreen } from '../storeApplication/StoreApplicationScreen';
+export { DashboardScreen } from './DashboardScreen';

@@ -4,6 +4,10 @@ export type StoreApplicationParams = {
   StoreApplication: undefined;
 };
 
-export const storeApplicationRoutes = defineRoutes<StoreApplicationParams>(() => import('./screens'), {
-  StoreApplication: { path: 'open-store', tab: 'Profile', signedIn: true },
-});
+// Loaded with the dashboard, because the two share their API, strings and first steps.
+export const storeApplicationRoutes = defineRoutes<StoreApplicationParams>(
+  () => import('../dashboard/screens'),
+  {
+    StoreApplication: { path: 'open-store', tab: 'Profile', signedIn: true },
+  },
+);

@@ -1,0 +1,54 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { adminApi } from '../../api/adminApi';
+import { SidebarLayout } from '../../components/navigation/SidebarLayout';
+import { useSocketEvent } from '../../hooks/useSocketEvent';
+import { renderScreenLayout } from '../../navigation/ScreenLayout';
+import { useAppDispatch } from '../../store/hooks';
+import { AnswersScreen } from './answers/screens';
+import { BuyersScreen } from './buyers/BuyersScreen';
+import { AdminSidebar } from './components/AdminSidebar';
+import { CourseEditorScreen, CoursesScreen, LessonEditorScreen } from './courses/screens';
+import { AuditLogScreen } from './log/AuditLogScreen';
+import { AdminOrdersScreen } from './orders/AdminOrdersScreen';
+import { OverviewScreen } from './overview/OverviewScreen';
+import { ProductModerationScreen } from './products/ProductModerationScreen';
+import { ReviewModerationScreen } from './reviews/screens';
+import type { AdminStackParams } from './routes';
+import { AdminStoresScreen } from './stores/AdminStoresScreen';
+import { ApplicationsScreen } from './stores/ApplicationsScreen';
+import { SupportInboxScreen } from './support/screens';
+
+const Stack = createNativeStackNavigator<AdminStackParams>();
+
+export function AdminNavigator() {
+  const dispatch = useAppDispatch();
+  useSocketEvent('notification:new', ({ type }) => {
+    if (type === 'application_received') dispatch(adminApi.util.invalidateTags(['Admin']));
+  });
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      layout={({ state, children }) => (
+        <SidebarLayout sidebar={<AdminSidebar routeName={state.routes[state.index]?.name} />}>
+          {children}
+        </SidebarLayout>
+      )}
+    >
+      <Stack.Screen name="AdminOverview" component={OverviewScreen} />
+      <Stack.Screen name="AdminApplications" component={ApplicationsScreen} />
+      <Stack.Screen name="AdminStores" component={AdminStoresScreen} />
+      <Stack.Screen name="AdminSupport" getComponent={() => SupportInboxScreen} />
+      <Stack.Screen name="AdminOrders" component={AdminOrdersScreen} />
+      <Stack.Screen name="AdminBuyers" component={BuyersScreen} />
+      <Stack.Screen name="AdminProducts" component={ProductModerationScreen} />
+      <Stack.Screen name="AdminReviews" getComponent={() => ReviewModerationScreen} />
+      <Stack.Screen name="AdminAnswers" getComponent={() => AnswersScreen} />
+      <Stack.Screen name="AdminCourses" getComponent={() => CoursesScreen} />
+      <Stack.Screen name="AdminCourse" getComponent={() => CourseEditorScreen} />
+      <Stack.Screen name="AdminLesson" getComponent={() => LessonEditorScreen} />
+      <Stack.Screen name="AdminLog" component={AuditLogScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { navigationRef } from '../../navigation/navigationRef';
+import type { RootStackParams } from '../../navigation/types';
+import type { DashboardStackParams, DashboardTabParams } from './routes';
+
+type DashboardScreenParams = DashboardStackParams & DashboardTabParams;
+
+export type DashboardTabName = keyof DashboardTabParams;
+
+export interface DashboardScreenProps<Name extends keyof DashboardScreenParams> {
+  route: RouteProp<DashboardScreenParams, Name>;
+  navigation: NativeStackNavigationProp<DashboardScreenParams & RootStackParams, Name>;
+}
+
+export function useDashboardNavigation() {
+  return useNavigation<NativeStackNavigationProp<DashboardStackParams & RootStackParams>>();
+}
+
+/** Closes the screens above the dashboard's tabs. Also works from the sidebar, which is outside any screen. */
+export function openDashboardTab(tab: DashboardTabName): void {
+  navigationRef.navigate('DashboardTabs', { screen: tab }, { pop: true });
+}
