@@ -1,14 +1,15 @@
 import { defineRoutes } from '../../navigation/defineRoutes';
+import { useUnreadChatCount } from './hooks/useUnreadChatCount';
 
 export type ChatParams = {
   Chats: undefined;
   Conversation: { conversationId: string; productId?: string; orderId?: string };
-  /** Without `storeId`, opens official support. */
-  NewConversation: { storeId?: string; productId?: string; orderId?: string } | undefined;
+  /** Without `storeId`, opens official support. With `buyerId`, the store writes to that buyer. */
+  NewConversation: { storeId?: string; buyerId?: string; productId?: string; orderId?: string } | undefined;
 };
 
 export const chatRoutes = defineRoutes<ChatParams>(() => import('./screens'), {
-  Chats: { path: 'chats', tab: 'Chats', signedIn: true },
+  Chats: { path: 'chats', tab: 'Chats', signedIn: true, useBadgeCount: useUnreadChatCount },
   Conversation: { path: 'chats/:conversationId', tab: 'Chats', signedIn: true },
   NewConversation: { path: 'chats/new', tab: 'Chats', signedIn: true },
 });

@@ -1,1 +1,1 @@
-export {};
+export { ReviewsScreen } from './ReviewsScreen';

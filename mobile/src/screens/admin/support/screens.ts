@@ -1,0 +1,1 @@
+export { SupportInboxScreen } from './SupportInboxScreen';

@@ -1,0 +1,7 @@
+import { useGetBuyerChatCountsQuery } from '../../../api/chatCountsApi';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+
+export function useUnreadChatCount(): number {
+  const { currentData } = useGetBuyerChatCountsQuery(undefined, { skip: !useCurrentUser() });
+  return currentData?.unreadCount ?? 0;
+}

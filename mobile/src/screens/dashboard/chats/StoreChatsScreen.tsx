@@ -1,0 +1,42 @@
+import { useStoreChatCounts } from '../../../api/chatCountsApi';
+import { Chip, ChipRow } from '../../../components';
+import { useDashboardText } from '../../../i18n/dashboard';
+import { useStoreChatsText } from '../../../i18n/storeChats';
+import { AgentInbox } from '../../chat/lazyChatParts';
+import { DashboardTabScreen } from '../components/DashboardTabScreen';
+import type { DashboardScreenProps } from '../navigation';
+import { useDashboardStore } from '../useDashboardStore';
+
+export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'StoreChats'>) {
+  const dashboardText = useDashboardText();
+  const t = useStoreChatsText();
+  const { storeId } = useDashboardStore();
+  const { supportUnreadCount } = useStoreChatCounts(storeId);
+
+  const header = (
+    <ChipRow wrap>
+      <Chip
+        icon="lightning-bolt"
+        label={t('cannedReplies')}
+        onPress={() => navigation.navigate('CannedReplies')}
+      />
+      <Chip
+        icon="headset"
+        label={dashboardText('support')}
+        count={supportUnreadCount || undefined}
+        onPress={() => navigation.navigate('StoreSupport')}
+      />
+    </ChipRow>
+  );
+
+  return (
+    <DashboardTabScreen title={dashboardText('tabs.StoreChats')} scroll={false} width="full">
+      <AgentInbox
+        filter={{ storeId }}
+        header={header}
+        selectedId={route.params?.conversationId}
+        onSelect={(conversationId) => navigation.setParams({ conversationId })}
+      />
+    </DashboardTabScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export { CannedRepliesScreen } from './CannedRepliesScreen';
+export { StoreChatsScreen } from './StoreChatsScreen';
+export { StoreSupportScreen } from './StoreSupportScreen';
