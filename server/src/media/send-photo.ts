@@ -2,6 +2,7 @@ import type { ReadStream } from 'node:fs';
 import type { User } from '@nahar/shared/accounts/types';
 import { getPhotoUrl, isPrivateKind } from '@nahar/shared/media/photo-url';
 import type { FastifyReply } from 'fastify';
+import { canViewChatPhoto } from '../chat/can-view-chat-photo';
 import { ApiError, createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { openStoredFile } from '../platform/file-storage';
@@ -30,7 +31,7 @@ async function canViewLicence({ database }: ServerContext, viewer: User, photo: 
 
 async function canViewPrivatePhoto(context: ServerContext, viewer: User, photo: MediaRow): Promise<boolean> {
   if (photo.kind === 'licence') return canViewLicence(context, viewer, photo);
-  return photo.uploaderId === viewer.id;
+  return photo.uploaderId === viewer.id || canViewChatPhoto(context, viewer, getPhotoUrl(photo.id));
 }
 
 /** Sends a rendition. A private photo keeps the API's `no-store`, so that it never outlives a sign-out. */

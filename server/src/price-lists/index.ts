@@ -1,3 +1,4 @@
 import type { ServerModule } from '../platform/server-module';
+import { priceListRoutes } from './routes';
 
-export const priceListsModule: ServerModule = { name: 'price-lists', routes: [] };
+export const priceListsModule: ServerModule = { name: 'price-lists', routes: priceListRoutes };

@@ -1,0 +1,13 @@
+const DASH_PATTERN = /^\s*[-–—]\s*$/;
+/** Control characters other than tab and line feed, and noncharacters. A workbook does not keep them. */
+const UNPRINTABLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}\ufffd]/gu;
+
+/** A dash stands for "no value". */
+export function isDash(text: string): boolean {
+  return DASH_PATTERN.test(text);
+}
+
+/** Returns text as it is after an export and an import. The result is also safe to store in PostgreSQL. */
+export function normalizeCellText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE_CHARACTERS, '').trim();
+}

@@ -1,0 +1,52 @@
+// The names that stores' own lists use, beyond the API's names and the app's labels.
+import type { LocalizedText } from '@nahar/shared/language';
+import type { ColumnKey } from '@nahar/shared/price-lists/columns';
+
+/** An export's extra column. An import skips it, so that an unedited export cannot undo a sale. */
+export const CURRENT_STOCK_HEADER: LocalizedText = {
+  ar: 'المتاح الآن (للاطلاع فقط)',
+  en: 'Current stock (read only)',
+};
+
+export const HEADER_ALIASES: Partial<Record<ColumnKey, string[]>> = {
+  sku: ['code', 'item code', 'product code', 'الرمز', 'الكود', 'رمز المنتج', 'رمز المادة', 'كود المادة'],
+  title: [
+    'name',
+    'product',
+    'product name',
+    'item',
+    'item name',
+    'الاسم',
+    'المنتج',
+    'العنوان',
+    'المادة',
+    'اسم المادة',
+  ],
+  category: ['القسم', 'التصنيف'],
+  priceIqd: ['unit price', 'سعر البيع', 'سعر الوحدة', 'سعر المفرد', 'السعر بالدينار'],
+  offerPriceIqd: ['offer', 'العرض', 'السعر بعد الخصم'],
+  stock: ['quantity', 'qty', 'الكمية', 'العدد', 'الرصيد'],
+  brand: ['manufacturer', 'العلامة التجارية', 'الشركة المصنعة'],
+  modelKey: ['model number', 'رقم الموديل', 'الطراز'],
+  saleUnit: ['unit', 'الوحدة'],
+  watts: ['watt', 'wattage', 'الواط', 'القدرة بالواط'],
+  capacityAh: ['ah'],
+};
+
+const BOOLEAN_ALIASES = { true: ['yes', 'y', 'نعم'], false: ['no', 'n', 'لا', 'كلا'] };
+
+export const OPTION_ALIASES: Partial<Record<ColumnKey, Record<string, string[]>>> = {
+  category: {
+    panel: ['panels', 'solar panel', 'لوح', 'ألواح', 'لوح شمسي'],
+    battery: ['بطارية'],
+    inverter: ['إنفرتر', 'انفيرتر', 'عاكس', 'عاكسة', 'عواكس'],
+    controller: ['controllers', 'charge controller', 'منظم', 'منظمات', 'منظم شحن'],
+    cable: ['كيبل', 'كابل', 'كابلات', 'سلك', 'أسلاك'],
+    accessory: ['ملحق', 'إكسسوار', 'إكسسوارات'],
+  },
+  active: BOOLEAN_ALIASES,
+  bifacial: BOOLEAN_ALIASES,
+  solarCharger: BOOLEAN_ALIASES,
+  saleUnit: { piece: ['pc', 'pcs', 'عدد'], metre: ['meter', 'm', 'م'], set: ['سيت'] },
+  batteryType: { gel: ['جيل'], lithium: ['LiFePO4', 'ليثيم'], lead_acid: ['رصاص', 'حمضية', 'أسيد', 'سائلة'] },
+};
