@@ -1,0 +1,106 @@
+import { createProductSchema } from '@nahar/shared/catalogue/product-schemas';
+import type { StoreProduct } from '@nahar/shared/catalogue/types';
+import { Formik, type FormikHelpers } from 'formik';
+import { useState } from 'react';
+import { useUpdateProductMutation } from '../../../../api/storeProductsApi';
+import { Dialog, IconButton, Row, Stack, Text } from '../../../../components';
+import { FormSubmitButton, FormTextField } from '../../../../components/forms';
+import { useCommonText } from '../../../../i18n';
+import { useStoreProductsText } from '../../../../i18n/storeProducts';
+import { useIsWide } from '../../../../theme';
+import { useFieldLabel } from '../hooks/useFieldLabel';
+import { usePriceConfirmation } from '../hooks/usePriceConfirmation';
+import { useSaveErrorHandler } from '../hooks/useSaveErrorHandler';
+
+export type QuickField = 'priceIqd' | 'offerPriceIqd' | 'stock';
+type QuickValues = Partial<Record<QuickField, string>>;
+
+interface QuickEditorProps {
+  product: StoreProduct;
+  field: QuickField;
+  onClose: () => void;
+}
+
+/** Edits one number: inside its table cell on a wide screen, and in a sheet above the keyboard on a phone. */
+export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
+  const t = useStoreProductsText();
+  const common = useCommonText();
+  const label = useFieldLabel()(field);
+  const isWide = useIsWide();
+  const handleSaveError = useSaveErrorHandler();
+  const [updateProduct] = useUpdateProductMutation();
+  const { confirmPrice, priceDialog } = usePriceConfirmation();
+  // The list keeps refreshing, but the stock difference is taken from the number that the user saw.
+  const [initialProduct] = useState(product);
+  const schema = createProductSchema.pick([field]);
+
+  async function saveValue(values: QuickValues, form: FormikHelpers<QuickValues>) {
+    const value = schema.cast(values)[field] ?? null;
+    if (value === initialProduct[field]) return onClose();
+    if (field !== 'stock' && !(await confirmPrice({ ...product, [field]: value }))) return;
+    const changes =
+      field === 'stock' ? { stockDelta: Number(value) - initialProduct.stock } : { [field]: value };
+    const { error } = await updateProduct({ storeId: product.storeId, productId: product.id, changes });
+    if (error) handleSaveError(error, form, initialProduct.stock);
+    else onClose();
+  }
+
+  return (
+    <Formik<QuickValues>
+      initialValues={{ [field]: String(initialProduct[field] ?? '') }}
+      validationSchema={schema}
+      onSubmit={saveValue}
+    >
+      {({ submitForm, isSubmitting }) => {
+        const input = (
+          <FormTextField
+            autoFocus
+            selectTextOnFocus
+            name={field}
+            kind={field === 'stock' || isWide ? 'integer' : 'money'}
+            label={label}
+            hideLabel={isWide}
+            hint={
+              isWide
+                ? undefined
+                : { priceIqd: undefined, offerPriceIqd: t('offerHint'), stock: t('stockHint') }[field]
+            }
+            enterKeyHint="done"
+            onSubmitEditing={isSubmitting ? undefined : submitForm}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+          />
+        );
+        return isWide ? (
+          <Stack gap="xs">
+            {input}
+            <Row gap="xs">
+              <IconButton
+                requiresNetwork
+                icon="check"
+                variant="primary"
+                label={common('save')}
+                loading={isSubmitting}
+                onPress={submitForm}
+              />
+              <IconButton icon="close" variant="secondary" label={common('cancel')} onPress={onClose} />
+            </Row>
+            {priceDialog}
+          </Stack>
+        ) : (
+          <Dialog
+            visible
+            title={label}
+            onClose={onClose}
+            footer={<FormSubmitButton label={common('save')} />}
+          >
+            <Text tone="secondary" userText>
+              {product.title}
+            </Text>
+            {input}
+            {priceDialog}
+          </Dialog>
+        );
+      }}
+    </Formik>
+  );
+}

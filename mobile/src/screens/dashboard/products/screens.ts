@@ -1,0 +1,3 @@
+export { ImportProductsScreen } from './ImportProductsScreen';
+export { ProductFormScreen } from './ProductFormScreen';
+export { StoreProductsScreen } from './StoreProductsScreen';
