@@ -1,1 +1,1 @@
-export {};
+export { CartScreen } from './CartScreen';

@@ -1,1 +1,2 @@
-export {};
+export { CheckoutScreen } from './CheckoutScreen';
+export { OrdersPlacedScreen } from './OrdersPlacedScreen';

@@ -1,1 +1,2 @@
-export {};
+export { OrderScreen } from './OrderScreen';
+export { OrdersScreen } from './OrdersScreen';

@@ -1,0 +1,17 @@
+import type { Governorate } from '@nahar/shared/geography/governorates';
+import { useIsFocused } from '@react-navigation/native';
+import { useGetQuoteQuery } from '../../../api/ordersApi';
+import { selectCartItems } from '../../../store/cartSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { buildCartGroups } from '../cartGroups';
+
+/** Checks the cart against the server when the screen gains focus and after each edit. */
+export function useQuotedCart(governorate: Governorate | null) {
+  const items = useAppSelector(selectCartItems);
+  const isFocused = useIsFocused();
+  const quoteQuery = useGetQuoteQuery(
+    { governorate, items: items.map(({ productId, qty }) => ({ productId, qty })) },
+    { skip: items.length === 0 || !isFocused, refetchOnMountOrArgChange: true },
+  );
+  return { groups: buildCartGroups(items, quoteQuery.data), quoteQuery };
+}

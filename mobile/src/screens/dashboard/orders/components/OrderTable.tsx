@@ -1,0 +1,86 @@
+import type { Order } from '@nahar/shared/orders/types';
+import { AsyncContent, PagedListFooter, Price, Stack, Text, usePagedItems } from '../../../../components';
+import { DataTable, type Column } from '../../../../components/data';
+import { useStoreOrdersText } from '../../../../i18n/storeOrders';
+import { OrderStatusBadge } from '../../../orders/components/OrderStatusBadge';
+import { useOrderFormat } from '../../../orders/hooks/useOrderFormat';
+import type { StoreOrderList } from '../hooks/useStoreOrders';
+import { NoOrders } from './NoOrders';
+import { OrderFilters } from './OrderFilters';
+import { WaitingTime } from './WaitingTime';
+
+interface OrderTableProps {
+  orderList: StoreOrderList;
+  selectedOrderId: string | undefined;
+  onSelect: (orderId: string) => void;
+}
+
+function useOrderColumns(): Column<Order>[] {
+  const t = useStoreOrdersText();
+  const format = useOrderFormat();
+  return [
+    {
+      key: 'number',
+      title: t('columns.number'),
+      render: (order) => (
+        <>
+          <Text variant="small" weight="bold">
+            {order.number}
+          </Text>
+          <WaitingTime order={order} />
+        </>
+      ),
+    },
+    {
+      key: 'buyer',
+      title: t('columns.buyer'),
+      render: (order) => (
+        <>
+          <Text variant="label" numberOfLines={1} userText>
+            {order.buyerName ?? t('formerBuyer')}
+          </Text>
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {format.area(order.address)}
+          </Text>
+        </>
+      ),
+    },
+    {
+      key: 'total',
+      title: t('columns.total'),
+      render: (order) => <Price size="small" amountIqd={order.totalIqd} />,
+    },
+    {
+      key: 'status',
+      title: t('columns.status'),
+      render: (order) => <OrderStatusBadge status={order.status} />,
+    },
+  ];
+}
+
+export function OrderTable({ orderList, selectedOrderId, onSelect }: OrderTableProps) {
+  const t = useStoreOrdersText();
+  const columns = useOrderColumns();
+  const { query } = orderList;
+  const { items, loadMore } = usePagedItems<Order>(query);
+  return (
+    <Stack flex padding="lg">
+      <OrderFilters orderList={orderList} />
+      <AsyncContent query={query}>
+        {() => (
+          <DataTable
+            label={t('title')}
+            columns={columns}
+            rows={items}
+            getRowKey={(order) => order.id}
+            selectedKey={selectedOrderId}
+            empty={<NoOrders orderList={orderList} />}
+            onRowPress={(order) => onSelect(order.id)}
+            onEndReached={loadMore}
+          />
+        )}
+      </AsyncContent>
+      <PagedListFooter query={query} />
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export { StoreOrdersScreen } from './StoreOrdersScreen';
