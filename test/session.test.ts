@@ -5,7 +5,7 @@ import { useBrowser } from './support/use-browser';
 import { waitForSocketCount } from './support/wait-for-socket-count';
 
 const { server, openPage } = await useBrowser();
-const store = await server.createStore({ verified: true });
+const store = await server.createStore();
 const product = await server.createProduct(store, { title: 'Jinko panel' });
 
 afterEach(() => vi.useRealTimers());
@@ -38,9 +38,11 @@ function openCart(page) {
 
 test('five requests that meet an expired token share one refresh and all succeed', async () => {
   const user = await server.createUser();
-  const page = await openPage({ user, viewport: 'wide' });
+  const page = await openPage({ user, viewport: 'wide', language: 'en', path: '/profile' });
   await waitForSocketCount(server, user, 1);
-  await waitForText(page, store.name);
+  await page.getByText('My addresses').click();
+  await waitForText(page, 'No saved addresses');
+  await expect.poll(() => page.pendingRequests.size).toBe(0);
   const responses = [];
   page.on('response', (response) => responses.push(response));
   const getUrls = (status) =>

@@ -7,6 +7,7 @@ export async function seedEveryScreen(server) {
   await server.createProduct(store, { category: 'battery', title: 'بطارية ليثيوم', offerPriceIqd: 140_000 });
   await server.createProduct(store, { title: 'لوح شمسي 600 واط', offerPriceIqd: 145_000 });
   await buyer.post('/reviews', { orderId: order.id, productId: product.id, stars: 5, text: 'ممتاز' });
+  const application = await server.createStore({ name: 'نور دجلة', status: 'pending' });
   const address = await buyer.post('/me/addresses', TEST_ADDRESS);
   const conversation = await buyer.post('/conversations', { type: 'store', storeId: store.id });
   const supportThread = await buyer.post('/conversations', { type: 'official' });
@@ -76,6 +77,11 @@ export async function seedEveryScreen(server) {
     `/orders/${order.id}`,
     '/support',
     `/support/${supportThread.id}`,
+    '/applications',
+    `/applications/${application.id}`,
+    '/buyers',
+    '/products',
+    '/log',
     '/answers',
     '/reviews',
     '/courses',

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { TabBar } from '../components';
 import { useIsWide } from '../theme';
 import { RouteScreen } from './RouteScreen';
@@ -17,6 +18,8 @@ export function TabNavigator() {
   const isWide = useIsWide();
   return (
     <Tab.Navigator
+      // A browser's Back retraces every tab; Android's returns to Home and then leaves the app.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
       tabBar={({ state }) => !isWide && <MarketTabBar activeTab={state.routeNames[state.index]} />}

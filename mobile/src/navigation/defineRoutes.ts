@@ -10,8 +10,6 @@ interface RouteOptions {
   signedIn?: boolean;
   /** Hides the marketplace sidebar on wide screens. */
   fullWindow?: boolean;
-  /** For a tab's own route: a hook that returns the count on its badge. */
-  useBadgeCount?: () => number;
   /** Converts URL parameters, which otherwise arrive as strings. */
   parse?: Record<string, (value: string) => unknown>;
   /** The paths of a nested navigator. */

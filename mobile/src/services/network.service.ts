@@ -5,6 +5,12 @@ import { resolveServerUrl } from '../config/serverUrl';
 const OFFLINE_PROBE_INTERVAL_MS = 3_000;
 const ONLINE_PROBE_INTERVAL_MS = 300_000;
 
+async function isHealthyResponse(response: Response): Promise<boolean> {
+  // A browser keeps the request open until its body is read.
+  await response.text();
+  return response.status < 500;
+}
+
 /** Probes the server now instead of at the next interval. */
 export function probeServer(): void {
   void NetInfo.refresh();
@@ -16,7 +22,7 @@ export function monitorReachability(onChange: (online: boolean) => void): void {
     useNativeReachability: false,
     reachabilityUrl: resolveServerUrl('/api/health'),
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status < 500,
+    reachabilityTest: isHealthyResponse,
     reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
     reachabilityLongTimeout: ONLINE_PROBE_INTERVAL_MS,
   });
