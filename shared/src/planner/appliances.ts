@@ -1,3 +1,6 @@
+export const MAX_APPLIANCE_COUNT = 20;
+export const MAX_APPLIANCE_QTY = 50;
+
 interface ApplianceProfile {
   watts: number;
   dayHours: number;
@@ -37,7 +40,18 @@ export interface Appliance {
   nightHours: number;
 }
 
-export function createAppliance(kind: ApplianceKind, qty = 1): Appliance {
+export function createAppliance(kind: ApplianceKind): Appliance {
   const { watts, dayHours, nightHours } = APPLIANCE_PROFILES[kind];
-  return { kind, qty, watts, dayHours, nightHours };
+  return { kind, qty: 1, watts, dayHours, nightHours };
+}
+
+/** Adds one unit: to the row that still has the typical values of `kind`, or else as a new row. */
+export function addAppliance(appliances: Appliance[], kind: ApplianceKind): Appliance[] {
+  const added = createAppliance(kind);
+  const matchKeys = ['kind', 'watts', 'dayHours', 'nightHours'] as const;
+  const match = appliances.find(
+    (row) => row.qty < MAX_APPLIANCE_QTY && matchKeys.every((key) => row[key] === added[key]),
+  );
+  if (!match) return [...appliances, added];
+  return appliances.map((row) => (row === match ? { ...row, qty: row.qty + 1 } : row));
 }

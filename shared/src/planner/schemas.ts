@@ -1,9 +1,7 @@
 import { createChoiceField, decimalField, integerField } from '../validation/fields';
-import { array, object } from '../validation/yup';
-import { APPLIANCE_KINDS } from './appliances';
+import { object } from '../validation/yup';
+import { APPLIANCE_KINDS, MAX_APPLIANCE_QTY } from './appliances';
 
-export const MAX_APPLIANCE_COUNT = 20;
-export const MAX_APPLIANCE_QTY = 50;
 const MAX_APPLIANCE_WATTS = 8000;
 const MAX_AMPS = 200;
 const MAX_DAY_HOURS = 12;
@@ -23,14 +21,12 @@ const HOURS_FIELDS = {
 
 export const ampereUsageSchema = object({ dayAmps: ampsField, nightAmps: ampsField, ...HOURS_FIELDS });
 
-const applianceSchema = object({
+export const applianceSchema = object({
   kind: createChoiceField(APPLIANCE_KINDS).required(),
   qty: integerField.min(1).max(MAX_APPLIANCE_QTY).required(),
   watts: integerField.min(1).max(MAX_APPLIANCE_WATTS).required(),
   ...HOURS_FIELDS,
 });
-
-export const appliancesSchema = array(applianceSchema).max(MAX_APPLIANCE_COUNT).required();
 
 export const assumptionsSchema = object({
   acVolts: integerField.min(180).max(250).required(),

@@ -1,8 +1,7 @@
 // Solar data from the NASA Langley Research Center POWER Project.
 import type { Governorate } from '../geography/governorates';
 
-export const SIZING_BASES = ['year', 'winter'] as const;
-export type SizingBasis = (typeof SIZING_BASES)[number];
+export type SizingBasis = 'year' | 'winter';
 
 const DAYS_PER_MONTH = [31, 28.25, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const DAYS_PER_YEAR = 365.25;

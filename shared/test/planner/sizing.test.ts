@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { GOVERNORATES } from '../../src/geography/governorates';
-import { createAppliance } from '../../src/planner/appliances';
+import { addAppliance, createAppliance } from '../../src/planner/appliances';
 import { DEFAULT_ASSUMPTIONS } from '../../src/planner/assumptions';
 import { calculateAmpereLoad, calculateApplianceLoad } from '../../src/planner/load';
 import { ampereUsageSchema } from '../../src/planner/schemas';
@@ -96,6 +96,15 @@ describe('system size', () => {
 describe('appliance load', () => {
   test('a fridge draws power for half of its hours', () => {
     expect(calculateApplianceLoad([createAppliance('fridge')])).toMatchObject({ dayWh: 600, nightWh: 1200 });
+  });
+
+  test('adding an unedited appliance again raises its quantity', () => {
+    expect(addAppliance([createAppliance('fan')], 'fan')).toEqual([{ ...createAppliance('fan'), qty: 2 }]);
+  });
+
+  test('adding an appliance beside an edited one makes a new row', () => {
+    const editedFan = { ...createAppliance('fan'), watts: 40 };
+    expect(addAppliance([editedFan], 'fan')).toEqual([editedFan, createAppliance('fan')]);
   });
 
   test('a day appliance and a night appliance do not add up in the peak', () => {

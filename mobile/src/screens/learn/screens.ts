@@ -1,1 +1,3 @@
-export {};
+export { CourseScreen } from './CourseScreen';
+export { LearnScreen } from './LearnScreen';
+export { LessonScreen } from './LessonScreen';

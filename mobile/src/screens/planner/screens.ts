@@ -1,1 +1,1 @@
-export {};
+export { PlannerScreen } from './PlannerScreen';

@@ -1,0 +1,3 @@
+export { CourseEditorScreen } from './CourseEditorScreen';
+export { CoursesScreen } from './CoursesScreen';
+export { LessonEditorScreen } from './LessonEditorScreen';

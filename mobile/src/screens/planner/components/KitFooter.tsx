@@ -1,0 +1,22 @@
+import type { Kit } from '@nahar/shared/planner/kit';
+import { Price, Row, Stack, Text } from '../../../components';
+import { useKitsText } from '../../../i18n/kits';
+import { useKitTitle } from '../hooks/useKitTitle';
+import { AddKitButton } from './AddKitButton';
+
+/** Names the kit and its price, because its card may be scrolled out of view. */
+export function KitFooter({ kit }: { kit: Kit }) {
+  const t = useKitsText();
+  const title = useKitTitle(kit);
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Text flex variant="label" tone="secondary" numberOfLines={1}>
+          {title}
+        </Text>
+        <Price amountIqd={kit.totalIqd} />
+      </Row>
+      <AddKitButton kit={kit} label={t('addToCart')} />
+    </Stack>
+  );
+}
