@@ -16,32 +16,32 @@ interface StoreFilters extends DeliveryQuery {
   verified?: boolean;
 }
 
-const OFFLINE_CACHE = { offlineCache: 'catalogue' } as const;
+const CACHE_OPTIONS = { providesTags: ['Catalogue'], extraOptions: { offlineCache: 'catalogue' } } as const;
 
-const catalogueApi = baseApi.injectEndpoints({
+const catalogueApi = baseApi.enhanceEndpoints({ addTagTypes: ['Catalogue'] }).injectEndpoints({
   endpoints: (build) => ({
     listProducts: build.infiniteQuery<ProductPage, ProductFilters, Cursor>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) => ({ url: '/products', params: { ...queryArg, cursor: pageParam } }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
     getProduct: build.query<ProductDetail, DeliveryQuery & { productId: string }>({
       query: ({ productId, governorate }) => ({
         url: `/products/${encodeURIComponent(productId)}`,
         params: { governorate },
       }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
     listProductsByIds: build.query<{ items: ListedProduct[] }, DeliveryQuery & { ids: string[] }>({
       query: ({ ids, governorate }) => ({
         url: '/products/by-ids',
         params: { ids: ids.join(','), governorate },
       }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
     listOffers: build.query<{ items: ProductCard[] }, DeliveryQuery>({
       query: (params) => ({ url: '/products/offers', params }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
     listSearchSuggestions: build.query<{ items: SearchSuggestion[] }, DeliveryQuery & { q: string }>({
       query: (params) => ({ url: '/products/suggestions', params }),
@@ -49,11 +49,11 @@ const catalogueApi = baseApi.injectEndpoints({
     listPublicStores: build.infiniteQuery<Page<StoreListing>, StoreFilters, Cursor>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) => ({ url: '/stores', params: { ...queryArg, cursor: pageParam } }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
     getPublicStore: build.query<Store, string>({
       query: (storeId) => ({ url: `/stores/${encodeURIComponent(storeId)}` }),
-      extraOptions: OFFLINE_CACHE,
+      ...CACHE_OPTIONS,
     }),
   }),
 });

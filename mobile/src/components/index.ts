@@ -1,5 +1,6 @@
 export { Button, type ButtonProps } from './buttons/Button';
-export { Chip, ChipRow } from './buttons/Chip';
+export { Chip } from './buttons/Chip';
+export { ChipRow } from './buttons/ChipRow';
 export { IconButton } from './buttons/IconButton';
 export { Pressable } from './buttons/Pressable';
 export { Card } from './cards/Card';

@@ -59,7 +59,7 @@ export const useCatalogueText = defineTranslations('catalogue', {
       rating: 'Top rated',
     },
     product: {
-      title: 'Product details',
+      title: 'Product',
       offer: 'Offer',
       soldOut: 'Sold out',
       inStock: 'In stock · {{units}}',

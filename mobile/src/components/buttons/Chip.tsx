@@ -1,12 +1,10 @@
 import { formatNumber } from '@nahar/shared/text/numbers';
-import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useComponentText } from '../../i18n/components';
-import { createStyles, useIsWide } from '../../theme';
+import { createStyles } from '../../theme';
 import { Dot } from '../feedback/Dot';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
-import { HorizontalScroll } from '../layout/HorizontalScroll';
 import { Row } from '../layout/Stack';
 import { Text } from '../text/Text';
 import { Pressable } from './Pressable';
@@ -69,20 +67,6 @@ export function Chip({
   );
 }
 
-interface ChipRowProps {
-  wrap?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-/** Scrolls sideways on a phone. On a wide screen it wraps, since a mouse cannot swipe. */
-export function ChipRow({ wrap, style, children }: ChipRowProps) {
-  const styles = useStyles();
-  const isWide = useIsWide();
-  if (wrap || isWide) return <View style={[styles.wrappingRow, style]}>{children}</View>;
-  return <HorizontalScroll style={style}>{children}</HorizontalScroll>;
-}
-
 const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   target: {
     minHeight: sizes.touchTarget,
@@ -112,5 +96,4 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     backgroundColor: colors.divider,
   },
   selectedCount: { backgroundColor: colors.onBrand },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
 }));

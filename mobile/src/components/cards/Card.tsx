@@ -1,7 +1,8 @@
-import { SPACING, type SpacingName } from '@nahar/shared/tokens/metrics';
+import type { SpacingName } from '@nahar/shared/tokens/metrics';
 import { View, type ViewProps } from 'react-native';
 import { createStyles } from '../../theme';
 import { Pressable } from '../buttons/Pressable';
+import { GAP_STYLES, PADDING_STYLES } from '../layout/spacingStyles';
 
 interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'role' | 'testID' | 'onLayout'> {
   padding?: SpacingName;
@@ -24,7 +25,8 @@ export function Card({
   const styles = useStyles();
   const cardStyle = [
     styles.card,
-    { padding: SPACING[padding], gap: SPACING[gap] },
+    PADDING_STYLES[padding],
+    GAP_STYLES[gap],
     highlighted && styles.highlighted,
     style,
   ];

@@ -5,7 +5,7 @@ import { Glyph } from './Glyph';
 import type { IconName } from './glyphs';
 
 const DIRECTIONAL_ICON_PATTERN =
-  /^(?:(?:arrow|chevron)-(?:left|right)|send|reply|undo|login|logout|truck-fast|star-half)/;
+  /^(?:(?:arrow|chevron|chevron-double)-(?:left|right)|send|reply|undo|login|logout|truck-fast|star-half)/;
 
 interface IconProps {
   name: IconName;

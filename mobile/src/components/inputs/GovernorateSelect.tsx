@@ -2,7 +2,8 @@ import { GOVERNORATES, type Governorate } from '@nahar/shared/geography/governor
 import { View } from 'react-native';
 import { useCommonText, useFormat } from '../../i18n';
 import { useComponentText } from '../../i18n/components';
-import { Chip, ChipRow } from '../buttons/Chip';
+import { Chip } from '../buttons/Chip';
+import { ChipRow } from '../buttons/ChipRow';
 import type { Option } from '../types';
 import { Field, type FieldProps } from './Field';
 import { Select, type SelectProps } from './Select';

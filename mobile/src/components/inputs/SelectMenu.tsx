@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { I18nManager, Platform, type CellRendererProps, type View } from 'react-native';
+import { I18nManager, Platform, type CellRendererProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { createStyles, useDirection } from '../../theme';
 import { Pressable } from '../buttons/Pressable';
@@ -7,32 +7,21 @@ import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
 import { TextSlot } from '../text/TextSlot';
 import type { Option } from '../types';
+import { MenuFocus } from './MenuFocus';
 
 const MIN_MENU_WIDTH = 200;
-const IS_WEB = Platform.OS === 'web';
 
 interface MenuItem extends Option<unknown> {
   index: number;
   isSelected: boolean;
-  hasInitialFocus: boolean;
   onPress: () => void;
 }
 
 /** Replaces the library's row, which has no role and no selected state. */
 function MenuRow({ item, onLayout }: CellRendererProps<MenuItem>) {
   const styles = useStyles();
-  const rowRef = useRef<View>(null);
-
-  useEffect(() => {
-    if (!IS_WEB || !item.hasInitialFocus) return;
-    // Waits a frame for the modal to record the trigger, to which it returns the focus on close.
-    const frameId = requestAnimationFrame(() => rowRef.current?.focus());
-    return () => cancelAnimationFrame(frameId);
-  }, [item.hasInitialFocus]);
-
   return (
     <Pressable
-      ref={rowRef}
       role="option"
       aria-selected={item.isSelected}
       onLayout={onLayout}
@@ -84,7 +73,6 @@ export default function SelectMenu({
     ...option,
     index,
     isSelected: index === selectedIndex,
-    hasInitialFocus: index === Math.max(0, selectedIndex),
     onPress: () => onSelect(index),
   }));
 
@@ -100,7 +88,7 @@ export default function SelectMenu({
       onBlur={onClose}
       dropdownPosition={position}
       inverted={false}
-      autoScroll={!IS_WEB}
+      autoScroll={Platform.OS !== 'web'}
       placeholder=""
       renderRightIcon={() => null}
       selectedTextStyle={styles.hidden}
@@ -111,6 +99,7 @@ export default function SelectMenu({
         accessibilityLabel: label,
         initialNumToRender: items.length,
         CellRendererComponent: MenuRow,
+        ListHeaderComponent: <MenuFocus listId={id} label={label} />,
         // React Native's Role type has no `listbox`, which browsers require around options.
         ...Platform.select<object>({ web: { role: 'listbox' } }),
       }}

@@ -1,5 +1,6 @@
-import { SPACING, type SpacingName } from '@nahar/shared/tokens/metrics';
+import type { SpacingName } from '@nahar/shared/tokens/metrics';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { GAP_STYLES, PADDING_STYLES } from './spacingStyles';
 
 const ALIGN_ITEMS = {
   start: 'flex-start',
@@ -24,15 +25,21 @@ interface StackProps extends ViewProps {
   flex?: boolean;
 }
 
-export function Stack({ gap = 'md', padding, align, justify, flex, style, ...viewProps }: StackProps) {
+export function Stack({
+  gap = 'md',
+  padding = 'none',
+  align,
+  justify,
+  flex,
+  style,
+  ...viewProps
+}: StackProps) {
   const layoutStyle: ViewStyle = {
-    gap: SPACING[gap],
-    padding: padding && SPACING[padding],
     alignItems: align && ALIGN_ITEMS[align],
     justifyContent: justify && JUSTIFY_CONTENT[justify],
     flex: flex ? 1 : undefined,
   };
-  return <View {...viewProps} style={[layoutStyle, style]} />;
+  return <View {...viewProps} style={[GAP_STYLES[gap], PADDING_STYLES[padding], layoutStyle, style]} />;
 }
 
 export function Row({

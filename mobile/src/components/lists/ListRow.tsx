@@ -11,6 +11,7 @@ import { TextSlot } from '../text/TextSlot';
 
 interface ListRowProps {
   title: string;
+  maxTitleLines?: number;
   subtitle?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
@@ -43,7 +44,12 @@ export function ListRow(props: ListRowProps) {
     <>
       {icon ? <IconDisc name={icon} tone={tone} size={40} /> : leading}
       <Stack flex gap="none">
-        <Text weight="medium" tone={tone === 'error' ? 'error' : 'text'} userText>
+        <Text
+          weight="medium"
+          tone={tone === 'error' ? 'error' : 'text'}
+          numberOfLines={props.maxTitleLines}
+          userText
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,27 +1,34 @@
 import { SPACING } from '@nahar/shared/tokens/metrics';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlatGrid, type FlatGridProps } from 'react-native-super-grid';
+import { useLayoutWidth } from '../layout/useLayoutWidth';
 
 const GAP = SPACING.md;
+const CONTENT_PADDING = SPACING.lg - GAP;
 
 /** A virtualised grid whose items line up with the screen's padding in both directions. */
 export function VirtualGrid<Item>(props: FlatGridProps<Item>) {
+  // The library measures through FlatList's `onLayout`, which also reports the narrower empty component.
+  const [width, handleLayout] = useLayoutWidth(useWindowDimensions().width);
   return (
-    <FlatGrid
-      spacing={GAP}
-      adjustGridToStyles
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      additionalRowStyle={styles.row}
-      itemContainerStyle={styles.item}
-      {...props}
-    />
+    <View onLayout={handleLayout} style={styles.container}>
+      <FlatGrid
+        spacing={GAP}
+        staticDimension={width - 2 * CONTENT_PADDING}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        additionalRowStyle={styles.row}
+        itemContainerStyle={styles.item}
+        {...props}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   list: { paddingTop: 0 },
-  content: { paddingHorizontal: SPACING.lg - GAP },
+  content: { paddingHorizontal: CONTENT_PADDING },
   // The library pads a row on the left and an item on the right. These override it with equal sides.
   row: { paddingLeft: GAP / 2, paddingRight: GAP / 2 },
   item: { marginLeft: GAP / 2, marginRight: GAP / 2, flexShrink: 1 },

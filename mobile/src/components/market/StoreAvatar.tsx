@@ -9,7 +9,7 @@ const EMBLEMS: IconName[] = [
   'waves',
   'lightning-bolt',
   'white-balance-sunny',
-  'solar-power',
+  'solar-power-variant',
   'solar-panel',
 ];
 const CORNER_RATIO = 0.28;

@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { useDirection, useTheme, type Theme, type Tone } from '../../theme';
+import { isolateLtrRuns } from './isolateLtrRuns';
 
 type Weight = keyof Theme['fonts'];
 type Alignment = 'start' | 'center' | 'end';
@@ -54,13 +55,14 @@ export function Text({
   ltr,
   strikethrough,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const { colors, fonts } = useTheme();
   const { direction, isRtl } = useDirection();
   const { fontSize, weight: defaultWeight } = VARIANTS[variant];
-  const contentDirection =
-    userText && typeof textProps.children === 'string' ? getTextDirection(textProps.children) : null;
+  const typedText = userText && typeof children === 'string' ? children : '';
+  const writingDirection = ltr ? 'ltr' : (getTextDirection(typedText) ?? direction);
 
   const textStyle: TextStyle = {
     color: colors[tone],
@@ -68,10 +70,14 @@ export function Text({
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_RATIO,
     textAlign: getTextAlign(align, isRtl),
-    writingDirection: ltr ? 'ltr' : (contentDirection ?? direction),
+    writingDirection,
     textDecorationLine: strikethrough ? 'line-through' : undefined,
     ...(flex ? { flex: 1 } : { flexShrink: 1 }),
   };
 
-  return <NativeText maxFontSizeMultiplier={2} {...textProps} style={[textStyle, style]} />;
+  return (
+    <NativeText maxFontSizeMultiplier={2} {...textProps} style={[textStyle, style]}>
+      {typedText && writingDirection === 'rtl' ? isolateLtrRuns(typedText) : children}
+    </NativeText>
+  );
 }

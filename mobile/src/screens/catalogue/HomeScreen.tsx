@@ -27,11 +27,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const storesQuery = useListPublicStoresInfiniteQuery({ verified: true, governorate });
 
   const searchButton = (
-    <Pressable
-      label={t('search.label')}
-      onPress={() => navigation.navigate('Search')}
-      style={styles.searchButton}
-    >
+    <Pressable onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
       <InputFrame pill>
         <Icon name="magnify" size={22} tone="muted" />
         <Text variant="small" tone="muted" numberOfLines={1}>

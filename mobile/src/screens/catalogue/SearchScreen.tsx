@@ -67,6 +67,7 @@ function Suggestions({ searchText, onSearch }: SearchListProps & { searchText: s
           key={`${category}:${text}`}
           leading={<ProductImage photo={null} category={category} size={40} />}
           title={text}
+          maxTitleLines={2}
           subtitle={format.localized(CATEGORY_LABELS[category])}
           onPress={() => onSearch(text)}
         />

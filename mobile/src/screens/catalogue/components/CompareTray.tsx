@@ -1,10 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Icon, Pressable, ProductImage, Row, Stack, Text } from '../../../components';
 import { useCatalogueText } from '../../../i18n/catalogue';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { comparedProductRemoved, selectComparedProducts } from '../../../store/compareSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { createStyles, useIsWide, useTheme } from '../../../theme';
+import { createStyles, useTheme } from '../../../theme';
+
+const MIN_WIDTH_FOR_TEXT = 280;
 
 export function CompareTray() {
   const t = useCatalogueText();
@@ -13,7 +15,8 @@ export function CompareTray() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const products = useAppSelector(selectComparedProducts);
-  const hasRoomForText = useIsWide() || products.length <= 2;
+  const hasRoomForText =
+    useWindowDimensions().width - products.length * sizes.touchTarget >= MIN_WIDTH_FOR_TEXT;
   const canCompare = products.length > 1;
 
   return (

@@ -9,6 +9,8 @@ import { FacetChips } from './FacetChips';
 import { FilterDialog } from './FilterDialog';
 import { FlagSwitch } from './FlagSwitch';
 
+const MIN_SORT_WIDTH = 104;
+
 /** Every filter and sort control above a product grid. `firstPage` carries the counts. */
 export function FilterBar({
   firstPage,
@@ -22,12 +24,12 @@ export function FilterBar({
   return (
     <>
       {firstPage?.facets && <FacetChips facets={firstPage.facets} {...filterProps} />}
-      <Row gap="md">
+      <Row wrap gap="none" style={styles.toolbar}>
         <Pressable onPress={() => setIsDialogOpen(true)} style={styles.filterButton}>
           <Icon name="tune-variant" />
           <Text variant="label">{t('filters.title')}</Text>
         </Pressable>
-        <Row flex>
+        <Row style={styles.sortSlot}>
           <Select
             variant="inline"
             icon="swap-vertical"
@@ -50,5 +52,7 @@ export function FilterBar({
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
   filterButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
+  toolbar: { columnGap: spacing.md },
+  sortSlot: { flexGrow: 1, flexBasis: MIN_SORT_WIDTH },
   sort: { flexShrink: 1 },
 }));

@@ -13,7 +13,7 @@ import { useCommonText, useLanguage } from '../../../../i18n';
 import type { FilterProps } from '../../hooks/useFilterParams';
 import { findSelectedBand, getExactWatts, sumCounts } from './refinements';
 
-/** A row of watt bands and, once a band is chosen, a row of the exact wattages within it. */
+/** A row of watt bands and, once a band is chosen, a row of the exact wattages within it. Both are descending. */
 export function WattChips({ facets, filters, onChange }: FilterProps & { facets: ProductFacets }) {
   const t = useCommonText();
   const language = useLanguage();
@@ -26,7 +26,7 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
 
   const wattages = [...new Set([...Object.keys(facets.watts).map(Number), exactWatts ?? 0])]
     .filter((watts) => selectedBand && isWithinWattRange(watts, selectedBand))
-    .sort((first, second) => first - second);
+    .sort((first, second) => second - first);
   const hasWattFilter = filters.minWatts !== undefined || filters.maxWatts !== undefined;
 
   function selectRange(range?: Omit<WattBand, 'key'>) {
@@ -42,7 +42,7 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
           selected={!hasWattFilter}
           onPress={selectRange}
         />
-        {bands.map((band) => (
+        {[...bands].reverse().map((band) => (
           <Chip
             key={band.key}
             label={`${isolateLtr(formatWattBand(band))} ${UNIT_LABELS.watt[language]}`}

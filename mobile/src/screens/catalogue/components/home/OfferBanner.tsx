@@ -13,6 +13,8 @@ import { PictureTag } from '../PictureTag';
 
 const GLOW_SIZE = 132;
 const HALO_SIZE = 184;
+/** From this amount a price needs the smaller size to fit one line on a narrow phone. */
+const LONG_PRICE_IQD = 10_000_000;
 
 export function OfferBanner({ offer, colorIndex }: { offer: ProductCard; colorIndex: number }) {
   const t = useCatalogueText();
@@ -42,7 +44,11 @@ export function OfferBanner({ offer, colorIndex }: { offer: ProductCard; colorIn
         <Text variant="subheading" tone="white" numberOfLines={2} userText>
           {offer.title}
         </Text>
-        <Price amountIqd={getEffectivePrice(offer)} size="title" tone="white" />
+        <Price
+          amountIqd={getEffectivePrice(offer)}
+          size={offer.priceIqd < LONG_PRICE_IQD ? 'title' : 'body'}
+          tone="white"
+        />
         <Text variant="caption" tone="white" numberOfLines={1}>
           <Text variant="caption" tone="white" strikethrough>
             {format.number(offer.priceIqd)}

@@ -16,7 +16,7 @@ import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGovernorate } from '../../../../store/preferencesSlice';
-import { createStyles } from '../../../../theme';
+import { createStyles, useIsWide } from '../../../../theme';
 import { getDeliveredPrice, isOrderable } from '../../deliveredPrice';
 import { DeliveryLine } from '../DeliveryLine';
 
@@ -79,20 +79,29 @@ function OfferCard({ offer, isCurrent, isCheapest }: OfferCardProps) {
 /** This product among the other stores' offers for the same model, ranked by price plus delivery. */
 export function SameItemOffers({ product }: { product: ProductDetail }) {
   const t = useCatalogueText();
+  const isWide = useIsWide();
   if (product.sameModel.length === 0) return null;
+
+  const cards = [product, ...product.sameModel]
+    .sort(compareOffers)
+    .map((offer) => (
+      <OfferCard
+        key={offer.id}
+        offer={offer}
+        isCurrent={offer.id === product.id}
+        isCheapest={offer.id === product.cheapestProductId}
+      />
+    ));
   return (
     <Stack role="group" aria-label={t('product.sameItem')} gap="sm">
       <SectionTitle title={t('product.sameItem')} hint={t('product.sameItemHint')} />
-      <HorizontalScroll>
-        {[product, ...product.sameModel].sort(compareOffers).map((offer) => (
-          <OfferCard
-            key={offer.id}
-            offer={offer}
-            isCurrent={offer.id === product.id}
-            isCheapest={offer.id === product.cheapestProductId}
-          />
-        ))}
-      </HorizontalScroll>
+      {isWide ? (
+        <Row wrap align="stretch">
+          {cards}
+        </Row>
+      ) : (
+        <HorizontalScroll>{cards}</HorizontalScroll>
+      )}
     </Stack>
   );
 }
