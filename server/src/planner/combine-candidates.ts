@@ -1,15 +1,15 @@
-import type { BatteryCandidate, Candidate, InverterCandidate, PanelCandidate } from './list-candidates';
+import type {
+  BatteryCandidate,
+  Candidate,
+  CandidateLists,
+  InverterCandidate,
+  PanelCandidate,
+} from './list-candidates';
 
 export interface Combination {
   panel: PanelCandidate;
   battery: BatteryCandidate;
   inverter: InverterCandidate;
-}
-
-interface CandidateLists {
-  panels: PanelCandidate[];
-  batteries: BatteryCandidate[];
-  inverters: InverterCandidate[];
 }
 
 type Part = keyof Combination;

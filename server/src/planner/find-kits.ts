@@ -4,7 +4,7 @@ import type { KitQuery } from '@nahar/shared/planner/kit-query-schema';
 import { listProductsByIds } from '../catalogue/get-products';
 import type { ServerContext } from '../platform/context';
 import { calculateDeliveredPrice, combineCandidates, type Combination } from './combine-candidates';
-import { listBatteryCandidates, listInverterCandidates, listPanelCandidates } from './list-candidates';
+import { listCandidates } from './list-candidates';
 
 /** Returns null when a product was unlisted after the candidates were read. */
 async function buildKit(
@@ -36,12 +36,7 @@ async function buildKit(
 }
 
 export async function findKits(context: ServerContext, query: KitQuery): Promise<KitSearchResult> {
-  const [panels, batteries, inverters] = await Promise.all([
-    listPanelCandidates(context, query),
-    listBatteryCandidates(context, query),
-    listInverterCandidates(context, query),
-  ]);
-  const { singleStore, multiStore } = combineCandidates({ panels, batteries, inverters });
+  const { singleStore, multiStore } = combineCandidates(await listCandidates(context, query));
   return {
     singleStore: singleStore && (await buildKit(context, singleStore, query.governorate)),
     multiStore: multiStore && (await buildKit(context, multiStore, query.governorate)),

@@ -1,4 +1,3 @@
-import type { Category } from '@nahar/shared/catalogue/types';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { LIMITS } from '@nahar/shared/limits';
 import type { KitQuery } from '@nahar/shared/planner/kit-query-schema';
@@ -32,94 +31,103 @@ export interface InverterCandidate extends Candidate {
   maxPvWatts: number;
 }
 
-function selectOrderableProducts(category: Category, governorate: Governorate): RawBuilder<unknown> {
-  return sql`(
-    select
-      products.id as product_id, store_id, stock, watts, battery_type, capacity_ah, specs,
-      least(price_iqd, offer_price_iqd) as price_iqd, sellers.delivery_fee_iqd
-    from products
-    join (
-      -- "offset 0" keeps the subquery from being inlined, so each fee is computed once.
-      select id, ${buildDeliveryFee(governorate)} as delivery_fee_iqd
-      from stores where status = 'approved' and ${buildDeliversTo(governorate)} offset 0
-    ) as sellers on sellers.id = products.store_id
-    where category = ${sql.lit(category)} and sale_unit = 'piece' and active and hidden_reason is null
-  ) as orderable`;
+export interface CandidateLists {
+  panels: PanelCandidate[];
+  batteries: BatteryCandidate[];
+  inverters: InverterCandidate[];
 }
+
+type CandidateRow<Part extends Candidate> = Omit<Part, 'deliveryFeeIqd'>;
 
 /**
  * Drops the candidates that no cheapest kit needs. `window` orders a store's interchangeable candidates from
  * the most compatible to the least, and a candidate stays only if it is cheaper than all those before it.
  */
-async function selectUndominated<Row extends Candidate>(
-  { database }: ServerContext,
-  candidates: RawBuilder<Row>,
-  window: RawBuilder<unknown>,
-): Promise<Row[]> {
-  const { rows } = await sql<Row>`
+function selectUndominated<Row>(candidates: RawBuilder<Row>, window: RawBuilder<unknown>): RawBuilder<Row> {
+  return sql`
     select * from (
-      select *, min(total_iqd) over (${window}, product_id rows between unbounded preceding and 1 preceding) as rival_iqd
+      select *, min(total_iqd) over preceding_candidates as lowest_preceding_iqd
       from (${candidates}) as candidates
+      window preceding_candidates as (${window}, product_id rows between unbounded preceding and 1 preceding)
     ) as compared
-    where rival_iqd is null or total_iqd < rival_iqd
-  `.execute(database);
-  return rows;
-}
-
-export function listPanelCandidates(context: ServerContext, query: KitQuery): Promise<PanelCandidate[]> {
-  const candidates = sql<PanelCandidate>`
-    select product_id, store_id, delivery_fee_iqd, qty, qty * price_iqd as total_iqd, qty * watts as array_watts
-    from ${selectOrderableProducts('panel', query.governorate)}
-    cross join lateral (select ceil(${query.arrayWatts}::float8 / watts)::bigint as qty) as panel_array
-    where qty <= least(stock, ${sql.lit(LIMITS.lineQuantity)})
+    where lowest_preceding_iqd is null or total_iqd < lowest_preceding_iqd
   `;
-  return selectUndominated(context, candidates, sql`partition by store_id order by array_watts, total_iqd`);
 }
 
-/** A battery counts for the lower of its stated kWh and volts × Ah, so that an inflated figure never wins. */
-export function listBatteryCandidates(context: ServerContext, query: KitQuery): Promise<BatteryCandidate[]> {
-  const wirings = BATTERY_WIRINGS.map((wiring) => ({
-    ...wiring,
-    requiredWh: wiring.batteryType === 'lithium' ? query.lithiumWh : query.leadAcidWh,
-  }));
-  const candidates = sql<BatteryCandidate>`
+function selectPanels({ arrayWatts }: KitQuery) {
+  const candidates = sql<CandidateRow<PanelCandidate>>`
+    select product_id, store_id, qty, qty * price_iqd as total_iqd, qty * watts as array_watts
+    from kit_parts
+    cross join lateral (select ceil(${arrayWatts}::float8 / watts)::bigint as qty) as panel_array
+    where category = 'panel' and qty <= least(stock, ${sql.lit(LIMITS.lineQuantity)})
+  `;
+  return selectUndominated(candidates, sql`partition by store_id order by array_watts, total_iqd`);
+}
+
+function selectBatteries({ lithiumWh, leadAcidWh }: KitQuery) {
+  const wirings = BATTERY_WIRINGS.flatMap((wiring) => {
+    const requiredWh = wiring.batteryType === 'lithium' ? lithiumWh : leadAcidWh;
+    return requiredWh ? [{ ...wiring, requiredWh }] : [];
+  });
+  const candidates = sql<CandidateRow<BatteryCandidate>>`
     select
-      product_id, store_id, delivery_fee_iqd, qty, qty * price_iqd as total_iqd,
-      "bankVolts", "seriesCount", qty * unit_wh as battery_wh
-    from ${selectOrderableProducts('battery', query.governorate)}
+      product_id, store_id, qty, qty * price_iqd as total_iqd,
+      "bankVolts", "seriesCount", qty * energy_wh as battery_wh
+    from kit_parts
     join jsonb_to_recordset(${toJsonb(wirings)}) as wirings (
       "batteryType" text, volts float8, "bankVolts" int, "seriesCount" int, "maxStringCount" int, "requiredWh" int
-    ) on "batteryType" = battery_type and volts = (specs -> 'volts')::float8
+    ) on "batteryType" = battery_type and wirings.volts = kit_parts.volts
     cross join lateral (
-      select round(least(volts * capacity_ah, (specs -> 'kwh')::float8 * 1000)) as unit_wh
-    ) as unit
-    cross join lateral (
-      select "seriesCount" * ceil("requiredWh" / ("seriesCount" * unit_wh))::bigint as qty
+      select "seriesCount" * ceil("requiredWh" / ("seriesCount" * energy_wh))::bigint as qty
     ) as bank
-    where qty <= least(stock, "seriesCount" * "maxStringCount")
+    where category = 'battery' and qty <= least(stock, "seriesCount" * "maxStringCount")
   `;
-  return selectUndominated(context, candidates, sql`partition by store_id, "bankVolts" order by total_iqd`);
+  return selectUndominated(candidates, sql`partition by store_id, "bankVolts" order by total_iqd`);
 }
 
-/** Three-phase inverters are left out: the need is single-phase, and one phase carries a third of the rating. */
-export function listInverterCandidates(
-  context: ServerContext,
-  query: KitQuery,
-): Promise<InverterCandidate[]> {
-  const candidates = sql<InverterCandidate>`
-    select
-      product_id, store_id, delivery_fee_iqd, 1 as qty, price_iqd as total_iqd,
-      "bankVolts", (specs -> 'maxPvWatts')::int as max_pv_watts
-    from ${selectOrderableProducts('inverter', query.governorate)}
-    join jsonb_to_recordset(${toJsonb(VOLTAGE_CLASSES)}) as classes (volts jsonb, "bankVolts" int)
-      on volts = specs -> 'batteryVolts'
-    where stock > 0
-      and watts >= ${query.inverterWatts}
-      and specs -> 'solarCharger' = 'true'
-      and (specs -> 'maxPvWatts')::int >= ${query.arrayWatts}
-      and specs ->> 'inverterKind' is distinct from 'on_grid'
-      and coalesce(specs -> 'phases', '1') = '1'
+function selectInverters({ inverterWatts, arrayWatts }: KitQuery) {
+  const candidates = sql<CandidateRow<InverterCandidate>>`
+    select product_id, store_id, 1 as qty, price_iqd as total_iqd, "bankVolts", max_pv_watts
+    from kit_parts
+    join jsonb_to_recordset(${toJsonb(VOLTAGE_CLASSES)}) as classes (volts float8, "bankVolts" int) using (volts)
+    where category = 'inverter' and stock > 0 and watts >= ${inverterWatts} and max_pv_watts >= ${arrayWatts}
   `;
-  const window = sql`partition by store_id, "bankVolts" order by max_pv_watts desc, total_iqd`;
-  return selectUndominated(context, candidates, window);
+  return selectUndominated(
+    candidates,
+    sql`partition by store_id, "bankVolts" order by max_pv_watts desc, total_iqd`,
+  );
+}
+
+/** Returns the fee of each approved store that delivers to `governorate`, by store id. */
+async function getDeliveryFees(
+  { database }: ServerContext,
+  governorate: Governorate,
+): Promise<Map<string, number>> {
+  const stores = await database
+    .selectFrom('stores')
+    .select(['id', buildDeliveryFee(governorate).as('feeIqd')])
+    .where('status', '=', 'approved')
+    .where(buildDeliversTo(governorate))
+    .execute();
+  return new Map(stores.map(({ id, feeIqd }) => [id, feeIqd]));
+}
+
+export async function listCandidates(context: ServerContext, query: KitQuery): Promise<CandidateLists> {
+  const deliveryFees = await getDeliveryFees(context, query.governorate);
+
+  // Stores are matched here, because PostgreSQL underestimates the candidates and would join in a nested loop.
+  async function listDeliverable<Row extends { storeId: string }>(statement: RawBuilder<Row>) {
+    const { rows } = await statement.execute(context.database);
+    return rows.flatMap((row) => {
+      const deliveryFeeIqd = deliveryFees.get(row.storeId);
+      return deliveryFeeIqd === undefined ? [] : [{ ...row, deliveryFeeIqd }];
+    });
+  }
+
+  const [panels, batteries, inverters] = await Promise.all([
+    listDeliverable(selectPanels(query)),
+    listDeliverable(selectBatteries(query)),
+    listDeliverable(selectInverters(query)),
+  ]);
+  return { panels, batteries, inverters };
 }

@@ -55,6 +55,30 @@ test.each([
   expect(await findKitsInOneStore(market)).toEqual(NO_KITS);
 });
 
+test('no kit is offered once an order takes its last inverter', async () => {
+  const { singleStore } = await findKitsInOneStore({ inverter: { stock: 1 } });
+  await server.createOrder({ product: singleStore.inverter.product });
+  expect(await requestKits(server)).toEqual(NO_KITS);
+});
+
+test('no kit is offered once an admin hides its inverter', async () => {
+  const { singleStore } = await findKitsInOneStore({});
+  const admin = await server.createAdmin();
+  await admin.patch(`/admin/products/${singleStore.inverter.product.id}`, {
+    hidden: true,
+    reason: 'مواصفات غير صحيحة',
+  });
+  expect(await requestKits(server)).toEqual(NO_KITS);
+});
+
+test("a store's new price changes the kit's total", async () => {
+  const owner = await server.createUser();
+  const { singleStore } = await findKitsInOneStore({ store: { owner } });
+  const { id, storeId, priceIqd } = singleStore.inverter.product;
+  await owner.patch(`/stores/${storeId}/products/${id}`, { priceIqd: priceIqd + 50_000 });
+  expect((await requestKits(server)).singleStore.totalIqd).toBe(singleStore.totalIqd + 50_000);
+});
+
 test('a second store is not used when its delivery fee cancels the saving', async () => {
   await replaceMarket(server, [
     { products: [buildPanel(), buildBattery(), buildInverter()] },
