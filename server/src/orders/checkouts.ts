@@ -1,17 +1,48 @@
 import type { Order } from '@nahar/shared/orders/types';
+import { sql } from 'kysely';
 import { lockUser } from '../accounts/users';
 import type { ServerContext } from '../platform/context';
 import { equalsAny } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
 import { selectOrders, toOrder } from './select-orders';
 
-export function findCheckout({ database }: ServerContext, buyerId: string, idempotencyKey: string) {
-  return database
-    .selectFrom('checkouts')
-    .select(['requestHash', 'orderIds'])
-    .where('buyerId', '=', buyerId)
-    .where('idempotencyKey', '=', idempotencyKey)
-    .executeTakeFirst();
+interface Checkout {
+  requestHash: string;
+  orderIds: string[];
+}
+
+interface CheckoutState {
+  previousCheckout: Checkout | null;
+  pendingOrderCount: number;
+}
+
+/** The caller's transaction has locked the buyer, so the state cannot change before the commit. */
+export async function readCheckoutState(
+  { database }: ServerContext,
+  buyerId: string,
+  idempotencyKey: string,
+): Promise<CheckoutState> {
+  const { rows } = await sql`
+    select
+      (
+        select json_build_object('requestHash', request_hash, 'orderIds', order_ids)
+        from checkouts where buyer_id = ${buyerId} and idempotency_key = ${idempotencyKey}
+      ) as previous_checkout,
+      (select count(*) from orders where buyer_id = ${buyerId} and status = 'pending') as pending_order_count
+  `.execute(database);
+  return rows[0] as CheckoutState;
+}
+
+export async function recordCheckout(
+  { database }: ServerContext,
+  buyerId: string,
+  idempotencyKey: string,
+  checkout: Checkout,
+): Promise<void> {
+  await database
+    .insertInto('checkouts')
+    .values({ buyerId, idempotencyKey, ...checkout })
+    .execute();
 }
 
 export async function readOrders(context: ServerContext, orderIds: string[]): Promise<Order[]> {
@@ -30,7 +61,7 @@ export function listCheckoutOrders(
 ): Promise<Order[]> {
   return runTransaction(context, async (transaction) => {
     await lockUser(transaction, buyerId);
-    const checkout = await findCheckout(transaction, buyerId, idempotencyKey);
-    return checkout ? readOrders(transaction, checkout.orderIds) : [];
+    const { previousCheckout } = await readCheckoutState(transaction, buyerId, idempotencyKey);
+    return previousCheckout ? readOrders(transaction, previousCheckout.orderIds) : [];
   });
 }

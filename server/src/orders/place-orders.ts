@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import type { User } from '@nahar/shared/accounts/types';
 import type { PlaceOrdersInput } from '@nahar/shared/orders/schemas';
 import type { Order, QuoteGroup } from '@nahar/shared/orders/types';
-import { sql } from 'kysely';
 import { changeStock } from '../catalogue/change-stock';
 import { lockUser } from '../accounts/users';
 import { ApiError, createRateLimitError } from '../platform/api-error';
@@ -12,27 +11,12 @@ import { runTransaction } from '../platform/database/transaction';
 import { announceOrderStatus } from './announce-order-status';
 import { assertOrderable } from './assert-orderable';
 import { quoteItems } from './quote-items';
-import { findCheckout, readOrders } from './checkouts';
+import { readCheckoutState, readOrders, recordCheckout } from './checkouts';
 
 function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrdersInput): string {
   const lines = items.map(({ productId, qty }) => `${productId}:${qty}`).sort();
   const fields = [lines, address.governorate, address.city, address.details, phone, note, expectedTotalIqd];
   return createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
-}
-
-async function assertWithinPendingLimit(
-  { database, settings }: ServerContext,
-  buyerId: string,
-  newOrderCount: number,
-): Promise<void> {
-  const { pendingCount } = await database
-    .selectFrom('orders')
-    .select(({ fn }) => fn.countAll<number>().as('pendingCount'))
-    .where('buyerId', '=', buyerId)
-    .where('status', '=', sql.lit('pending'))
-    .executeTakeFirstOrThrow();
-  if (pendingCount + newOrderCount > settings.maxPendingOrders)
-    throw createRateLimitError('pendingOrders', settings.maxPendingOrders);
 }
 
 async function createOrder(
@@ -81,7 +65,11 @@ export function placeOrders(
   return runTransaction(context, async (transaction) => {
     // The lock makes a concurrent repeat wait here until the first request's checkout row is visible.
     const { orderingBlocked } = await lockUser(transaction, buyer.id);
-    const previousCheckout = await findCheckout(transaction, buyer.id, idempotencyKey);
+    const { previousCheckout, pendingOrderCount } = await readCheckoutState(
+      transaction,
+      buyer.id,
+      idempotencyKey,
+    );
     if (previousCheckout?.requestHash === requestHash)
       return readOrders(transaction, previousCheckout.orderIds);
     if (previousCheckout)
@@ -95,14 +83,14 @@ export function placeOrders(
       { lock: true },
     );
     assertOrderable(quote, input.expectedTotalIqd);
-    await assertWithinPendingLimit(transaction, buyer.id, quote.groups.length);
+    const { maxPendingOrders } = context.settings;
+    if (pendingOrderCount + quote.groups.length > maxPendingOrders) {
+      throw createRateLimitError('pendingOrders', maxPendingOrders);
+    }
 
     const orderIds: string[] = [];
     for (const group of quote.groups) orderIds.push(await createOrder(transaction, buyer.id, group, input));
-    await transaction.database
-      .insertInto('checkouts')
-      .values({ buyerId: buyer.id, idempotencyKey, requestHash, orderIds })
-      .execute();
+    await recordCheckout(transaction, buyer.id, idempotencyKey, { requestHash, orderIds });
 
     const orders = await readOrders(transaction, orderIds);
     for (const order of orders) await announceOrderStatus(transaction, order);

@@ -1,8 +1,8 @@
-import { calculateQuote } from '@nahar/shared/orders/calculate-quote';
+import { calculateQuote, type OrderableProduct } from '@nahar/shared/orders/calculate-quote';
 import type { QuoteInput } from '@nahar/shared/orders/schemas';
 import type { Quote } from '@nahar/shared/orders/types';
+import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { equalsAny } from '../platform/database/expressions';
 import { STORE_SUMMARY } from '../stores/store-summary';
 
 /**
@@ -15,35 +15,18 @@ export async function quoteItems(
   { lock }: { lock: boolean },
 ): Promise<Quote> {
   const productIds = items.map(({ productId }) => productId);
-  const requestedProducts = database.selectFrom('products').where(equalsAny('products.id', productIds));
-
-  const stores = await database
-    .selectFrom('stores')
-    .select([STORE_SUMMARY.as('summary'), 'governorates', 'deliveryFeeIqd', 'deliveryOverrides'])
-    .where('id', 'in', requestedProducts.select('storeId'))
-    .where('status', '=', 'approved')
-    .$if(lock, (query) => query.forKeyShare())
-    .execute();
-  const products = await requestedProducts
-    .select([
-      'id',
-      'storeId',
-      'title',
-      'category',
-      'saleUnit',
-      'photos',
-      'priceIqd',
-      'offerPriceIqd',
-      'stock',
-    ])
-    .where('active', '=', true)
-    .where('hiddenReason', 'is', null)
-    .$if(lock, (query) => query.orderBy('id').forNoKeyUpdate())
-    .execute();
-
-  const orderableProducts = products.flatMap((product) => {
-    const store = stores.find(({ summary }) => summary.id === product.storeId);
-    return store ? [{ ...product, store: store.summary, deliverySettings: store }] : [];
-  });
-  return calculateQuote(items, orderableProducts, governorate);
+  const { rows } = await sql<OrderableProduct>`
+    with listed_stores as materialized (
+      select id as store_id, ${STORE_SUMMARY} as store, governorates, delivery_fee_iqd, delivery_overrides
+      from stores
+      where id in (select store_id from products where id = any(${productIds})) and status = 'approved'
+      ${lock ? sql`for key share` : sql``}
+    )
+    select id, title, category, sale_unit, photos, price_iqd, offer_price_iqd, stock, listed_stores.*
+    from products join listed_stores using (store_id)
+    where id = any(${productIds}) and active and hidden_reason is null
+    order by id
+    ${lock ? sql`for no key update of products` : sql``}
+  `.execute(database);
+  return calculateQuote(items, rows, governorate);
 }

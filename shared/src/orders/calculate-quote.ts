@@ -6,12 +6,15 @@ import type { StoreDeliverySettings, StoreSummary } from '../stores/types';
 import type { RequestedItem } from './schemas';
 import type { OrderItem, Quote, QuoteGroup, QuoteLine } from './types';
 
-export interface OrderableProduct extends Pick<
-  Product,
-  'id' | 'title' | 'category' | 'saleUnit' | 'photos' | 'priceIqd' | 'offerPriceIqd' | 'stock'
-> {
+/** A listed product, with its store and the store's delivery settings. */
+export interface OrderableProduct
+  extends
+    StoreDeliverySettings,
+    Pick<
+      Product,
+      'id' | 'title' | 'category' | 'saleUnit' | 'photos' | 'priceIqd' | 'offerPriceIqd' | 'stock'
+    > {
   store: StoreSummary;
-  deliverySettings: StoreDeliverySettings;
 }
 
 export function calculateSubtotal(lines: Pick<OrderItem, 'unitPriceIqd' | 'qty'>[]): number {
@@ -54,11 +57,11 @@ export function calculateQuote(
       unavailableProductIds.push(productId);
       continue;
     }
-    const { store, deliverySettings } = product;
+    const { store } = product;
     const group = groupsByStoreId.get(store.id) ?? {
       store,
       lines: [],
-      delivery: getDeliveryTerms(deliverySettings, governorate),
+      delivery: getDeliveryTerms(product, governorate),
     };
     group.lines.push(toQuoteLine(product, qty));
     groupsByStoreId.set(store.id, group);

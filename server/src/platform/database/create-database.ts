@@ -7,12 +7,16 @@ import type { Database, Tables } from './tables';
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 100;
 
+/** Marks a statement whose best plan depends on its parameters, so that it is planned at each execution. */
+export const CUSTOM_PLAN_COMMENT = '/* custom plan */';
+
 /** Names each distinct statement, so that a connection parses it once. Kysely sends unnamed statements. */
 function createPreparingPool(pool: pg.Pool): PostgresPool {
   const statementNames = new Map<string, string>();
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PREPARED_PARAMETER_COUNT) return undefined;
+    if (text.includes(CUSTOM_PLAN_COMMENT)) return undefined;
     if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
       statementNames.set(text, `statement_${statementNames.size}`);
     }

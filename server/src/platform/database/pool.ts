@@ -25,8 +25,8 @@ export function createPool(config: pg.PoolConfig, onError: (error: Error) => voi
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation costs more than any query here takes.
-    options: '-c jit=off',
+    // JIT compilation costs more than any query here takes, and the default page cost assumes spinning disks.
+    options: '-c jit=off -c random_page_cost=1.1',
     ...config,
   });
   pool.on('error', onError);

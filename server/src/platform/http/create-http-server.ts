@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { ERROR_STATUS } from '@nahar/shared/api/errors';
 import { LIMITS } from '@nahar/shared/limits';
@@ -11,6 +10,7 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
+import helmet from 'helmet';
 import { createLoggerOptions, type LogStream } from '../logging';
 import type { Settings } from '../settings';
 import { toApiError } from '../to-api-error';
@@ -48,6 +48,18 @@ function registerJsonParser(app: FastifyInstance): void {
   );
 }
 
+/** Uses helmet directly: its Fastify plugin rebuilds the policy for every request. */
+function registerSecurityHeaders(app: FastifyInstance): void {
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    xFrameOptions: { action: 'deny' },
+  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
+}
+
 function registerRequestLog(app: FastifyInstance): void {
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
@@ -75,11 +87,7 @@ export async function createHttpServer(settings: Settings, logStream?: LogStream
   app.setErrorHandler(sendError);
   registerJsonParser(app);
   registerRequestLog(app);
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-    crossOriginResourcePolicy: { policy: 'same-site' },
-    xFrameOptions: { action: 'deny' },
-  });
+  registerSecurityHeaders(app);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(cookie);
   await app.register(multipart);
