@@ -24,7 +24,7 @@ function getScopePath({ storeId }: AgentScope): string {
 }
 
 const chatApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Conversation', 'CannedReply', 'OrderList'] })
+  .enhanceEndpoints({ addTagTypes: ['Conversation', 'CannedReply', 'OrderList', 'Admin'] })
   .injectEndpoints({
     endpoints: (build) => ({
       listConversations: build.infiniteQuery<Page<Conversation>, void, Cursor>({
@@ -89,14 +89,14 @@ const chatApi = baseApi
             ? { url: `${url}/${replyId}`, method: 'PUT', data: values }
             : { url, method: 'POST', data: values };
         },
-        invalidatesTags: ['CannedReply'],
+        invalidatesTags: ['CannedReply', 'Admin'],
       }),
       deleteCannedReply: build.mutation<unknown, AgentScope & { replyId: string }>({
         query: ({ replyId, ...scope }) => ({
           url: `${getScopePath(scope)}/canned-replies/${replyId}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['CannedReply'],
+        invalidatesTags: ['CannedReply', 'Admin'],
       }),
     }),
   });

@@ -9,8 +9,8 @@ export interface ReviewSubject {
   storeId?: string;
 }
 
-/** Products and stores show the store's rating. */
-const RATING_TAGS = ['Review', 'Product', 'Store'] as const;
+/** The catalogue and the admin console show the store's rating. */
+const RATING_TAGS = ['Review', 'Catalogue', 'Admin'] as const;
 
 const reviewsApi = baseApi.enhanceEndpoints({ addTagTypes: RATING_TAGS }).injectEndpoints({
   endpoints: (build) => ({

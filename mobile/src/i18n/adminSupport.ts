@@ -1,6 +1,6 @@
 import { defineTranslations } from './defineTranslations';
 
 export const useAdminSupportText = defineTranslations('adminSupport', {
-  en: { title: 'Support', answers: 'Common questions', parties: { buyers: 'Buyers', stores: 'Stores' } },
-  ar: { title: 'الدعم', answers: 'الأسئلة الشائعة', parties: { buyers: 'المشترون', stores: 'المتاجر' } },
+  en: { buyers: 'From buyers', stores: 'From stores' },
+  ar: { buyers: 'من المشترين', stores: 'من المتاجر' },
 });

@@ -30,7 +30,7 @@ export const useChatText = defineTranslations('chat', {
     order: 'Order {{number}}',
     composer: {
       label: 'Your message',
-      placeholder: 'Write your message…',
+      placeholder: 'Message…',
       addPhoto: 'Attach a photo',
       removeAttachment: 'Remove the attachment',
       attachmentFailed: 'The card could not be attached.',
@@ -49,7 +49,7 @@ export const useChatText = defineTranslations('chat', {
     },
     agent: {
       unanswered: 'Waiting for a reply',
-      markAnswered: 'No reply needed',
+      markAnswered: 'Finish without replying',
       orders: 'Orders',
       buyerOrders: "The buyer's orders",
       noOrders: 'No orders yet',
@@ -107,7 +107,7 @@ export const useChatText = defineTranslations('chat', {
     },
     agent: {
       unanswered: 'ينتظر الرد',
-      markAnswered: 'لا يحتاج رداً',
+      markAnswered: 'إنهاء دون رد',
       orders: 'الطلبات',
       buyerOrders: 'طلبات المشتري',
       noOrders: 'لا توجد طلبات بعد',

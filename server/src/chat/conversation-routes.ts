@@ -6,7 +6,7 @@ import { listConversationOrders, readAttachments } from './attachments';
 import { getReplyStoreId, listCannedReplies } from './canned-replies';
 import { listMessages } from './list-messages';
 import { markConversationAnswered } from './mark-conversation';
-import { authorizeConversation } from './members';
+import { requireConversationMember } from './members';
 import { openConversation } from './open-conversation';
 import { readConversation } from './select-conversations';
 
@@ -23,49 +23,45 @@ export const conversationRoutes = [
     method: 'GET',
     path: '/conversations/:id',
     summary: 'Read a conversation as one of its members',
-    access: requireUser,
-    handle: async (context, { actor, params }) =>
-      readConversation(context, await authorizeConversation(context, actor, params.id)),
+    access: requireConversationMember,
+    handle: (context, { actor: conversation }) => readConversation(context, conversation),
   }),
   defineRoute({
     method: 'GET',
     path: '/conversations/:id/messages',
     summary: 'List messages newest first or, with `after`, the later ones oldest first',
-    access: requireUser,
+    access: requireConversationMember,
     query: messagesQuerySchema,
-    handle: (context, { actor, params, query }) => listMessages(context, actor, params.id, query),
+    handle: (context, { actor: conversation, query }) => listMessages(context, conversation.id, query),
   }),
   defineRoute({
     method: 'GET',
     path: '/conversations/:id/orders',
     summary: "List the orders between the conversation's parties, without phones and addresses",
-    access: requireUser,
+    access: requireConversationMember,
     query: pageQuerySchema,
-    handle: async (context, { actor, params, query }) =>
-      listConversationOrders(context, await authorizeConversation(context, actor, params.id), query),
+    handle: (context, { actor: conversation, query }) => listConversationOrders(context, conversation, query),
   }),
   defineRoute({
     method: 'GET',
     path: '/conversations/:id/attachments',
     summary: 'Preview the product or order card of a message before it is sent',
-    access: requireUser,
+    access: requireConversationMember,
     query: attachmentIdsSchema,
-    handle: async (context, { actor, params, query }) =>
-      readAttachments(context, await authorizeConversation(context, actor, params.id), query),
+    handle: (context, { actor: conversation, query }) => readAttachments(context, conversation, query),
   }),
   defineRoute({
     method: 'GET',
     path: '/conversations/:id/canned-replies',
     summary: 'List the canned replies that the conversation offers',
-    access: requireUser,
-    handle: async (context, { actor, params }) =>
-      listCannedReplies(context, getReplyStoreId(await authorizeConversation(context, actor, params.id))),
+    access: requireConversationMember,
+    handle: (context, { actor: conversation }) => listCannedReplies(context, getReplyStoreId(conversation)),
   }),
   defineRoute({
     method: 'POST',
     path: '/conversations/:id/answered',
     summary: 'Mark a conversation as needing no reply',
-    access: requireUser,
-    handle: (context, { actor, params }) => markConversationAnswered(context, actor, params.id),
+    access: requireConversationMember,
+    handle: (context, { actor: conversation }) => markConversationAnswered(context, conversation),
   }),
 ];

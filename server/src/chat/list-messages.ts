@@ -1,21 +1,17 @@
-import type { User } from '@nahar/shared/accounts/types';
 import type { Page } from '@nahar/shared/api/pagination';
 import type { MessagesQuery } from '@nahar/shared/chat/schemas';
 import type { Message } from '@nahar/shared/chat/types';
 import { createFieldError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { toPage } from '../platform/database/pagination';
-import { authorizeConversation } from './members';
 import { selectMessages } from './select-messages';
 
 /** Lists messages newest first or, with `after`, the later ones oldest first. The cursor is a message id. */
 export async function listMessages(
   context: ServerContext,
-  user: User,
   conversationId: string,
   { after, cursor, limit }: MessagesQuery,
 ): Promise<Page<Message>> {
-  await authorizeConversation(context, user, conversationId);
   let query = selectMessages(context, conversationId);
   const boundaryId = cursor ?? after;
   if (boundaryId) {

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { ApiError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { runTransaction } from '../platform/database/transaction';
-import { authorizeConversation, emitToMembers } from './members';
+import { authorizeConversation, emitToMembers, type AuthorizedConversation } from './members';
 
 /** Advances the read position of the user's side. Messages after `sequence` stay unread. */
 export function markConversationRead(
@@ -38,10 +38,9 @@ export function markConversationRead(
 /** Takes a conversation out of the unanswered group without a message, as after a closing "thank you". */
 export async function markConversationAnswered(
   context: ServerContext,
-  user: User,
-  conversationId: string,
+  conversation: AuthorizedConversation,
 ): Promise<void> {
-  const conversation = await authorizeConversation(context, user, conversationId);
+  const conversationId = conversation.id;
   if (conversation.side !== 'agent') throw new ApiError('forbidden', 'The side "agent" is required');
   await context.database
     .updateTable('conversations')

@@ -1,8 +1,10 @@
 import type { User } from '@nahar/shared/accounts/types';
 import type { ConversationSide } from '@nahar/shared/chat/types';
+import { requireUser } from '../accounts/access';
 import { listAdminIds } from '../accounts/admin-role';
 import { ApiError, createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
+import type { AccessRule } from '../platform/http/route';
 import { emitToUsers } from '../platform/realtime/emit';
 import { findStoreRole, listStoreUserIds, meetsRequirement, type StoreRole } from '../stores/access';
 import type { ConversationRow } from './tables';
@@ -53,6 +55,13 @@ export async function authorizeConversation(
     ? new ApiError('forbidden', 'Store access "chat" is required')
     : createNotFoundError('Conversation');
 }
+
+/** Guards a route whose `:id` is a conversation's. The handler receives the conversation as its `actor`. */
+export const requireConversationMember: AccessRule<AuthorizedConversation> = {
+  name: requireUser.name,
+  authorize: async (context, request) =>
+    authorizeConversation(context, await requireUser.authorize(context, request), request.params.id ?? ''),
+};
 
 export async function listSideUserIds(
   context: ServerContext,

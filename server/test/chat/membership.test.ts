@@ -16,9 +16,9 @@ function setStoreStatus(store, status) {
   return server.database.updateTable('stores').set({ status }).where('id', '=', store.id).execute();
 }
 
-/** A socket delivers in order, so any earlier event has arrived once `witness` has it and a round trip ends. */
-async function waitForDelivery(witness, socket, conversation) {
-  await expect.poll(() => witness.getEvents('message:new')).not.toEqual([]);
+/** A socket delivers in order, so any earlier event has arrived once `memberSocket` has it and a round trip ends. */
+async function waitForDelivery(memberSocket, socket, conversation) {
+  await expect.poll(() => memberSocket.getEvents('message:new')).not.toEqual([]);
   await socket.emitWithAck('conversation:join', { conversationId: conversation.id });
 }
 

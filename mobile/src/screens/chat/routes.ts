@@ -1,5 +1,4 @@
 import { defineRoutes } from '../../navigation/defineRoutes';
-import { useUnreadChatCount } from './hooks/useUnreadChatCount';
 
 export type ChatParams = {
   Chats: undefined;
@@ -9,7 +8,7 @@ export type ChatParams = {
 };
 
 export const chatRoutes = defineRoutes<ChatParams>(() => import('./screens'), {
-  Chats: { path: 'chats', tab: 'Chats', signedIn: true, useBadgeCount: useUnreadChatCount },
+  Chats: { path: 'chats', tab: 'Chats', signedIn: true },
   Conversation: { path: 'chats/:conversationId', tab: 'Chats', signedIn: true },
   NewConversation: { path: 'chats/new', tab: 'Chats', signedIn: true },
 });

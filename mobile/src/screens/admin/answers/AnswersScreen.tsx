@@ -1,8 +1,8 @@
-import { useAdminSupportText } from '../../../i18n/adminSupport';
+import { useAdminText } from '../../../i18n/admin';
 import { CannedRepliesEditor } from '../../chat/lazyChatParts';
 import { AdminSectionScreen } from '../components/AdminSectionScreen';
 
 export function AnswersScreen() {
-  const t = useAdminSupportText();
-  return <CannedRepliesEditor ScreenComponent={AdminSectionScreen} title={t('answers')} />;
+  const t = useAdminText();
+  return <CannedRepliesEditor ScreenComponent={AdminSectionScreen} title={t('sections.AdminAnswers')} />;
 }

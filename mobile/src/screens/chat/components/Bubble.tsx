@@ -55,7 +55,6 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   bubble: {
     maxWidth: '88%',
     padding: spacing.sm,
-    paddingBottom: spacing.xs,
     borderRadius: radius.lg,
     borderWidth: sizes.hairline,
     borderColor: colors.divider,

@@ -9,7 +9,9 @@ import { useChatText } from '../../../i18n/chat';
 import { createStyles } from '../../../theme';
 import { useDraft } from '../hooks/useDraft';
 
-const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_COUNT = 8;
+/** About this many chips fit without scrolling; a longer list also gets a dialog. */
+const VISIBLE_CHIP_COUNT = 3;
 
 /** A customer's chip sends its question for an automatic answer. An agent's inserts the answer into the draft. */
 export function CannedReplyChips({ conversation }: { conversation: Conversation }) {
@@ -39,7 +41,7 @@ export function CannedReplyChips({ conversation }: { conversation: Conversation 
         {t(`canned.${isSuggesting ? 'suggested' : side}`)}
       </Text>
       <HorizontalScroll>
-        {!isSuggesting && replies.length > MAX_CHIP_COUNT && (
+        {!isSuggesting && replies.length > VISIBLE_CHIP_COUNT && (
           <Chip label={common('all')} count={replies.length} onPress={() => setIsListOpen(true)} />
         )}
         {chipReplies.map((reply) => (

@@ -12,7 +12,7 @@ export function MarkAnsweredButton({ conversation }: { conversation: Conversatio
       <Button
         compact
         requiresNetwork
-        variant="text"
+        variant="secondary"
         icon="check-circle-outline"
         label={t('agent.markAnswered')}
         loading={isLoading}

@@ -101,6 +101,8 @@ export function MessageList({ conversation }: { conversation: Conversation }) {
             onEndReachedThreshold={0.5}
             onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)}
             maintainVisibleContentPosition={SCROLL_ANCHOR}
+            // On Android, clipping disables text selection in the bubbles.
+            removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import type { Conversation, OrderAttachment } from '@nahar/shared/chat/types';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useListConversationOrdersInfiniteQuery } from '../../../api/chatApi';
 import {
   AsyncContent,
@@ -13,7 +14,6 @@ import {
 } from '../../../components';
 import { useCommonText } from '../../../i18n';
 import { useChatText } from '../../../i18n/chat';
-import { ScrollView } from 'react-native';
 import { createStyles } from '../../../theme';
 import { useOpenOrder } from '../hooks/useOpenOrder';
 import { OrderAttachmentCard } from './AttachmentCards';
@@ -87,4 +87,6 @@ export function OrdersButton({ conversation }: OrdersProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ panel: { gap: spacing.md, padding: spacing.md } }));
+const useStyles = createStyles(({ colors, spacing }) => ({
+  panel: { flexGrow: 1, gap: spacing.md, padding: spacing.md, backgroundColor: colors.panel },
+}));

@@ -22,7 +22,14 @@ export function StoredMessage({ message, previousMessage, isOwn, onOpenOrder }: 
 
   const footer = (
     <>
-      {automatic && <Badge label={t('automatic')} icon="lightning-bolt" style={styles.automaticBadge} />}
+      {automatic && (
+        <Badge
+          label={t('automatic')}
+          icon="lightning-bolt"
+          tone={isOwn ? 'text' : 'info'}
+          style={styles.automaticBadge}
+        />
+      )}
       <Text variant="caption" tone={isOwn ? 'secondary' : 'muted'}>
         {format.time(createdAt)}
       </Text>

@@ -3,7 +3,7 @@ import { Stack, Text } from '../../../components';
 import { useChatText } from '../../../i18n/chat';
 import { ConversationAvatar } from './ConversationAvatar';
 
-/** Stands before the first message and says what to expect of the conversation. */
+/** Rendered before the first message; describes who answers and what they see. */
 export function ThreadIntro({ conversation }: { conversation: Conversation }) {
   const t = useChatText();
   return (
