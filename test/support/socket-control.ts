@@ -1,22 +1,23 @@
 /** Lets a test cut the app's socket while HTTP keeps working. */
 export async function createSocketControl(context) {
   let connections = [];
-  let isBlocked = false;
+  let reconnectionGate = Promise.resolve();
+  let openGate = () => {};
 
-  await context.routeWebSocket(/\/socket\.io\//, (client) => {
-    if (isBlocked) return client.close();
+  await context.routeWebSocket(/\/socket\.io\//, async (client) => {
+    await reconnectionGate;
     connections.push(client, client.connectToServer());
   });
 
   return {
-    /** Closes the socket and refuses reconnections until `restoreSocket` is called. */
+    /** Closes the socket and holds reconnection attempts until `restoreSocket` is called. */
     async cutSocket() {
-      isBlocked = true;
+      reconnectionGate = new Promise((resolve) => {
+        openGate = resolve;
+      });
       await Promise.all(connections.map((connection) => connection.close()));
       connections = [];
     },
-    restoreSocket() {
-      isBlocked = false;
-    },
+    restoreSocket: () => openGate(),
   };
 }
