@@ -32,7 +32,7 @@ export const useDashboardText = defineTranslations('dashboard', {
       message: 'You will lose access to its dashboard. Only a new invitation brings it back.',
     },
     banners: {
-      withReason: '{{message}} Reason: {{reason}}',
+      reason: 'Reason: {{reason}}',
       pending: {
         title: 'Under review',
         message: 'Buyers will see your products once the store is approved.',
@@ -88,7 +88,7 @@ export const useDashboardText = defineTranslations('dashboard', {
       message: 'لن تستطيع دخول لوحة المتجر إلا بدعوة جديدة.',
     },
     banners: {
-      withReason: '{{message}} السبب: {{reason}}',
+      reason: 'السبب: {{reason}}',
       pending: {
         title: 'المتجر قيد المراجعة',
         message: 'تظهر منتجاتك للمشترين بعد الموافقة.',

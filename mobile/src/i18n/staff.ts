@@ -20,7 +20,7 @@ export const useStaffText = defineTranslations('staff', {
     },
     noPermissions: 'No permissions',
     noPermissionsWarning: 'With nothing ticked, this person cannot open any tab.',
-    reasonHint: 'Kept in Nahar’s log. This person does not see it.',
+    reasonHint: 'Kept in Nahar’s log of staff changes.',
     empty: {
       title: 'No staff yet',
       message: 'Invite someone by their mobile number and choose what they can work on.',
@@ -64,7 +64,7 @@ export const useStaffText = defineTranslations('staff', {
     },
     noPermissions: 'بلا صلاحيات',
     noPermissionsWarning: 'إن لم تختر أي صلاحية فلن يستطيع الموظف فتح أي قسم.',
-    reasonHint: 'يُحفظ في سجل نهار ولا يراه الموظف.',
+    reasonHint: 'يُحفظ في سجل تغييرات الموظفين لدى نهار.',
     empty: { title: 'لا يوجد موظفون بعد', message: 'ادعُ من يعمل معك برقم موبايله، وحدّد ما يعمل عليه.' },
     invite: {
       title: 'دعوة موظف',

@@ -13,7 +13,8 @@ export const useStoreSettingsText = defineTranslations('storeSettings', {
     profile: {
       title: 'Store details',
       summary: 'Name, phone, about, logo and cover',
-      verifiedNameHint: 'The verified badge covers this name. To change it, write to Nahar support.',
+      lockedNameHint:
+        'The name is fixed during review and once verified. To change it, write to Nahar support.',
       about: 'About the store',
       aboutHint: 'Where you are, the brands you carry, and whether you install.',
       logo: 'Logo',
@@ -89,7 +90,7 @@ export const useStoreSettingsText = defineTranslations('storeSettings', {
     profile: {
       title: 'بيانات المتجر',
       summary: 'الاسم والرقم والنبذة والشعار والغلاف',
-      verifiedNameHint: 'شارة التوثيق ممنوحة لهذا الاسم. لتغييره راسل دعم نهار.',
+      lockedNameHint: 'الاسم ثابت أثناء المراجعة وبعد التوثيق. لتغييره راسل دعم نهار.',
       about: 'نبذة عن المتجر',
       aboutHint: 'أين موقعك، وما الماركات التي تبيعها، وهل توفّر النصب.',
       logo: 'الشعار',

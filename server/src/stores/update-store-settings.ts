@@ -1,4 +1,5 @@
 import type { StoreSettingsInput } from '@nahar/shared/stores/schemas';
+import { canRenameStore } from '@nahar/shared/stores/status';
 import type { DeliveryOverrides, StoreDeliverySettings } from '@nahar/shared/stores/types';
 import { recordAuditEntry } from '../admin/record-audit-entry';
 import { assertPhotosUsable } from '../media/assert-photos-usable';
@@ -44,8 +45,8 @@ export function updateStoreSettings(
       });
     }
     if (input.name !== undefined && input.name !== store.name) {
-      // The badge certifies the name that an admin checked against the licence.
-      if (store.verified) throw new ApiError('forbidden', 'The name of a verified store cannot be changed');
+      if (!canRenameStore(store))
+        throw new ApiError('forbidden', 'A pending or verified store cannot be renamed');
       await recordAuditEntry(transaction, {
         actorId: ownerId,
         action: 'store_renamed',

@@ -59,11 +59,14 @@ describe('PATCH /stores/:storeId', () => {
     expect((await saveSettings(await server.createStore(), { name: 'نور دجلة' })).body.name).toBe('نور دجلة');
   });
 
-  test('refuses to rename a verified store', async () => {
-    expect(
-      (await saveSettings(await server.createStore({ verified: true }), { name: 'نور دجلة' })).code,
-    ).toBe('forbidden');
-  });
+  test.each([{ verified: true }, { status: 'pending' }])(
+    'refuses to rename a store with %j',
+    async (state) => {
+      expect((await saveSettings(await server.createStore(state), { name: 'نور دجلة' })).code).toBe(
+        'forbidden',
+      );
+    },
+  );
 });
 
 test('the first steps follow what the store has set up', async () => {

@@ -1,4 +1,4 @@
-import type { StoreStatus } from './types';
+import type { Store, StoreStatus } from './types';
 
 /** Every status change that an admin may make. `event` names both the notification and the log entry. */
 const STORE_TRANSITIONS = [
@@ -13,4 +13,9 @@ export type StoreTransition = (typeof STORE_TRANSITIONS)[number];
 
 export function listStoreTransitions(from: StoreStatus): StoreTransition[] {
   return STORE_TRANSITIONS.filter((transition) => transition.from === from);
+}
+
+/** The name is fixed while an admin checks it against the licence, and while the badge certifies it. */
+export function canRenameStore({ status, verified }: Pick<Store, 'status' | 'verified'>): boolean {
+  return status !== 'pending' && !verified;
 }

@@ -39,15 +39,15 @@ export function AdminNavigator() {
       <Stack.Screen name="AdminOverview" component={OverviewScreen} />
       <Stack.Screen name="AdminApplications" component={ApplicationsScreen} />
       <Stack.Screen name="AdminStores" component={AdminStoresScreen} />
-      <Stack.Screen name="AdminSupport" getComponent={() => SupportInboxScreen} />
+      <Stack.Screen name="AdminSupport" component={SupportInboxScreen} />
       <Stack.Screen name="AdminOrders" component={AdminOrdersScreen} />
       <Stack.Screen name="AdminBuyers" component={BuyersScreen} />
       <Stack.Screen name="AdminProducts" component={ProductModerationScreen} />
-      <Stack.Screen name="AdminReviews" getComponent={() => ReviewModerationScreen} />
-      <Stack.Screen name="AdminAnswers" getComponent={() => AnswersScreen} />
-      <Stack.Screen name="AdminCourses" getComponent={() => CoursesScreen} />
-      <Stack.Screen name="AdminCourse" getComponent={() => CourseEditorScreen} />
-      <Stack.Screen name="AdminLesson" getComponent={() => LessonEditorScreen} />
+      <Stack.Screen name="AdminReviews" component={ReviewModerationScreen} />
+      <Stack.Screen name="AdminAnswers" component={AnswersScreen} />
+      <Stack.Screen name="AdminCourses" component={CoursesScreen} />
+      <Stack.Screen name="AdminCourse" component={CourseEditorScreen} />
+      <Stack.Screen name="AdminLesson" component={LessonEditorScreen} />
       <Stack.Screen name="AdminLog" component={AuditLogScreen} />
     </Stack.Navigator>
   );

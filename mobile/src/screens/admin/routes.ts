@@ -4,7 +4,7 @@ export type AdminStackParams = {
   AdminOverview: undefined;
   AdminApplications: { storeId?: string } | undefined;
   AdminStores: { storeId?: string } | undefined;
-  AdminSupport: { conversationId?: string } | undefined;
+  AdminSupport: { conversationId?: string; party?: string } | undefined;
   AdminOrders: { orderId?: string } | undefined;
   AdminBuyers: undefined;
   AdminProducts: { storeId?: string } | undefined;
@@ -20,7 +20,7 @@ export type AdminParams = {
   Admin: undefined;
 };
 
-export const adminRoutes = defineRoutes<AdminParams>(() => import('./screens'), {
+export const adminRoutes = defineRoutes<AdminParams>(() => import('../backOffice'), {
   Admin: {
     path: 'admin',
     tab: 'Profile',

@@ -30,14 +30,14 @@ export function DashboardNavigator() {
       <Stack.Screen name="DashboardTabs" component={DashboardTabs} />
       {perms.products && (
         <>
-          <Stack.Screen name="ProductForm" getComponent={() => ProductFormScreen} />
-          <Stack.Screen name="ImportProducts" getComponent={() => ImportProductsScreen} />
+          <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+          <Stack.Screen name="ImportProducts" component={ImportProductsScreen} />
         </>
       )}
       {perms.chat && (
         <>
-          <Stack.Screen name="CannedReplies" getComponent={() => CannedRepliesScreen} />
-          <Stack.Screen name="StoreSupport" getComponent={() => StoreSupportScreen} />
+          <Stack.Screen name="CannedReplies" component={CannedRepliesScreen} />
+          <Stack.Screen name="StoreSupport" component={StoreSupportScreen} />
         </>
       )}
       {isOwner && (

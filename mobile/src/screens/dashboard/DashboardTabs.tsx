@@ -43,14 +43,10 @@ export function DashboardTabs() {
       screenLayout={renderScreenLayout}
       tabBar={({ state }) => !isWide && <DashboardTabBar activeTab={state.routeNames[state.index]} />}
     >
-      {tabs.includes('StoreOrders') && (
-        <Tab.Screen name="StoreOrders" getComponent={() => StoreOrdersScreen} />
-      )}
-      {tabs.includes('StoreProducts') && (
-        <Tab.Screen name="StoreProducts" getComponent={() => StoreProductsScreen} />
-      )}
-      {tabs.includes('StoreChats') && <Tab.Screen name="StoreChats" getComponent={() => StoreChatsScreen} />}
-      {tabs.includes('StoreReports') && <Tab.Screen name="StoreReports" getComponent={() => ReportsScreen} />}
+      {tabs.includes('StoreOrders') && <Tab.Screen name="StoreOrders" component={StoreOrdersScreen} />}
+      {tabs.includes('StoreProducts') && <Tab.Screen name="StoreProducts" component={StoreProductsScreen} />}
+      {tabs.includes('StoreChats') && <Tab.Screen name="StoreChats" component={StoreChatsScreen} />}
+      {tabs.includes('StoreReports') && <Tab.Screen name="StoreReports" component={ReportsScreen} />}
       {tabs.includes('StoreStaff') && <Tab.Screen name="StoreStaff" component={StoreStaffScreen} />}
     </Tab.Navigator>
   );

@@ -27,7 +27,7 @@ export type DashboardParams = {
   Dashboard: { storeId: string };
 };
 
-export const dashboardRoutes = defineRoutes<DashboardParams>(() => import('./screens'), {
+export const dashboardRoutes = defineRoutes<DashboardParams>(() => import('../backOffice'), {
   Dashboard: {
     path: 'dashboard/:storeId',
     tab: 'Profile',

@@ -4,10 +4,6 @@ export type StoreApplicationParams = {
   StoreApplication: undefined;
 };
 
-// Loaded with the dashboard, because the two share their API, strings and first steps.
-export const storeApplicationRoutes = defineRoutes<StoreApplicationParams>(
-  () => import('../dashboard/screens'),
-  {
-    StoreApplication: { path: 'open-store', tab: 'Profile', signedIn: true },
-  },
-);
+export const storeApplicationRoutes = defineRoutes<StoreApplicationParams>(() => import('../backOffice'), {
+  StoreApplication: { path: 'open-store', tab: 'Profile', signedIn: true },
+});

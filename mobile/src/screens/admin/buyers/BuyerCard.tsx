@@ -7,7 +7,24 @@ import { useAdminText } from '../../../i18n/admin';
 import { ContactRow } from '../../orders/components/ContactRow';
 import { DecisionButton } from '../components/DecisionButton';
 
-export const ORDER_COUNT_KEYS = ['total', 'delivered', 'cancelled', 'undelivered'] as const;
+const ORDER_COUNT_KEYS = ['total', 'delivered', 'cancelled', 'undelivered'] as const;
+
+export function OrderCounts({ buyer }: { buyer: AdminBuyer }) {
+  const t = useAdminText();
+  const format = useFormat();
+  return (
+    <Row gap="xs" align="start">
+      {ORDER_COUNT_KEYS.map((key) => (
+        <Stack key={key} flex gap="none" align="center">
+          <Text variant="subheading">{format.number(buyer.orderCounts[key])}</Text>
+          <Text variant="caption" tone="muted" align="center">
+            {t(`buyers.orderCounts.${key}`)}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
 
 export function BlockButton({ buyer }: { buyer: AdminBuyer }) {
   const format = useFormat();
@@ -27,7 +44,6 @@ export function BlockButton({ buyer }: { buyer: AdminBuyer }) {
 
 export function BuyerCard({ buyer }: { buyer: AdminBuyer }) {
   const t = useAdminText();
-  const format = useFormat();
   return (
     <Card label={t('labels.buyer')}>
       <ContactRow
@@ -36,16 +52,7 @@ export function BuyerCard({ buyer }: { buyer: AdminBuyer }) {
         phone={buyer.phone}
       />
       <Divider />
-      <Row gap="xs" align="start">
-        {ORDER_COUNT_KEYS.map((key) => (
-          <Stack key={key} flex gap="none" align="center">
-            <Text variant="heading">{format.number(buyer.orderCounts[key])}</Text>
-            <Text variant="caption" tone="muted" align="center">
-              {t(`buyers.orderCounts.${key}`)}
-            </Text>
-          </Stack>
-        ))}
-      </Row>
+      <OrderCounts buyer={buyer} />
       {buyer.orderingBlocked && (
         <Banner
           tone="warning"

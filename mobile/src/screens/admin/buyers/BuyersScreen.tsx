@@ -7,7 +7,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useCommonText, useFormat } from '../../../i18n';
 import { useAdminText } from '../../../i18n/admin';
 import { AdminListScreen } from '../components/AdminListScreen';
-import { BlockButton, BuyerCard, ORDER_COUNT_KEYS } from './BuyerCard';
+import { BlockButton, BuyerCard, OrderCounts } from './BuyerCard';
 
 export function BuyersScreen() {
   const t = useAdminText();
@@ -18,12 +18,6 @@ export function BuyersScreen() {
   const query = useListBuyersInfiniteQuery({ q });
   const emptyKey = q ? 'noMatch' : 'noneBlocked';
 
-  function formatOrderCounts({ orderCounts }: AdminBuyer): string {
-    return format.list(
-      ORDER_COUNT_KEYS.map((key) => `${t(`buyers.orderCounts.${key}`)} ${format.number(orderCounts[key])}`),
-    );
-  }
-
   const columns: Column<AdminBuyer>[] = [
     {
       key: 'buyer',
@@ -32,12 +26,17 @@ export function BuyersScreen() {
         <ListRow title={name ?? t('unnamedUser')} subtitle={format.phone(phone)} />
       ),
     },
-    { key: 'orders', title: t('sections.AdminOrders'), render: formatOrderCounts },
+    {
+      key: 'orders',
+      title: t('sections.AdminOrders'),
+      flex: 2,
+      render: (buyer) => <OrderCounts buyer={buyer} />,
+    },
     { key: 'reason', title: common('reason'), render: ({ blockReason }) => blockReason ?? '—' },
     {
       key: 'action',
       title: t('labels.action'),
-      width: 170,
+      width: 150,
       render: (buyer) => <BlockButton buyer={buyer} />,
     },
   ];

@@ -30,7 +30,7 @@ export function DashboardSidebar({ state }: { state: NavigationState }) {
   const links = useDashboardLinks();
 
   const storeCard = (
-    <Card label={t('menu')} onPress={() => setIsMenuOpen(true)}>
+    <Card onPress={() => setIsMenuOpen(true)}>
       <StoreIdentity compact />
     </Card>
   );

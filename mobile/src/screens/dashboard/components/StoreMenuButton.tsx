@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStoreChatCounts } from '../../../api/chatCountsApi';
 import { CountBadge, Icon, Pressable, StoreAvatar } from '../../../components';
+import { formatCountLabel } from '../../../components/feedback/CountBadge';
 import { useDashboardText } from '../../../i18n/dashboard';
 import { createStyles, useTheme } from '../../../theme';
 import { useDashboardStore } from '../useDashboardStore';
@@ -18,7 +19,11 @@ export function StoreMenuButton() {
 
   return (
     <>
-      <Pressable label={t('menu')} onPress={() => setIsMenuOpen(true)} style={styles.button}>
+      <Pressable
+        label={formatCountLabel(t('menu'), supportUnreadCount)}
+        onPress={() => setIsMenuOpen(true)}
+        style={styles.button}
+      >
         <StoreAvatar store={store} size={sizes.touchTarget} />
         <View style={styles.menuMark}>
           <Icon name="menu" size={12} />

@@ -1,12 +1,11 @@
 import { FIRST_STEPS } from '@nahar/shared/stores/types';
 import { isolateText } from '@nahar/shared/text/bidi';
 import { useGetOwnedStoreQuery } from '../../../api/storesApi';
-import { Banner } from '../../../components';
 import { useDashboardText } from '../../../i18n/dashboard';
-import { createStyles } from '../../../theme';
 import { countCompletedSteps, useFirstSteps } from '../firstSteps/useFirstSteps';
 import { useDashboardNavigation } from '../navigation';
 import { useDashboardStore } from '../useDashboardStore';
+import { HeaderNotice } from './HeaderNotice';
 
 const STATUS_BANNERS = {
   pending: { tone: 'warning', icon: 'timer-sand', ownerRoute: 'FirstSteps' },
@@ -17,7 +16,6 @@ const STATUS_BANNERS = {
 /** Shown to the owner until every step is complete or the first order arrives. */
 function FirstStepsBanner({ storeId }: { storeId: string }) {
   const t = useDashboardText();
-  const styles = useStyles();
   const navigation = useDashboardNavigation();
   const { data: progress } = useFirstSteps(storeId);
   if (!progress || progress.hasOrders) return null;
@@ -25,19 +23,17 @@ function FirstStepsBanner({ storeId }: { storeId: string }) {
   if (completedCount === FIRST_STEPS.length) return null;
 
   return (
-    <Banner
+    <HeaderNotice
       tone="accent"
       icon="clipboard-check-outline"
-      message={t('firstSteps.progress', { completedCount, stepCount: FIRST_STEPS.length })}
+      title={t('firstSteps.progress', { completedCount, stepCount: FIRST_STEPS.length })}
       action={{ label: t('firstSteps.continue'), onPress: () => navigation.navigate('FirstSteps') }}
-      style={styles.banner}
     />
   );
 }
 
 export function StoreStatusBanner() {
   const t = useDashboardText();
-  const styles = useStyles();
   const navigation = useDashboardNavigation();
   const { storeId, store, isOwner } = useDashboardStore();
   const { status } = store;
@@ -47,23 +43,18 @@ export function StoreStatusBanner() {
 
   const { tone, icon, ownerRoute } = STATUS_BANNERS[status];
   const reason = currentData?.statusReason;
-  const message = t(`banners.${status}.message`);
   const ownerAction = {
     label: t(`banners.${status}.action`),
     onPress: () => navigation.navigate(ownerRoute),
   };
   return (
-    <Banner
+    <HeaderNotice
       tone={tone}
       icon={icon}
       title={t(`banners.${status}.title`)}
-      message={reason ? t('banners.withReason', { message, reason: isolateText(reason) }) : message}
+      message={t(`banners.${status}.message`)}
+      detail={reason ? t('banners.reason', { reason: isolateText(reason) }) : undefined}
       action={isOwner ? ownerAction : undefined}
-      style={styles.banner}
     />
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  banner: { marginTop: spacing.md, marginHorizontal: spacing.lg },
-}));

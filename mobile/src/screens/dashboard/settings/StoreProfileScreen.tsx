@@ -1,5 +1,6 @@
 import { formatPhoneForInput } from '@nahar/shared/phone/format-phone';
 import { storeProfileSchema } from '@nahar/shared/stores/schemas';
+import { canRenameStore } from '@nahar/shared/stores/status';
 import type { Store } from '@nahar/shared/stores/types';
 import { useState } from 'react';
 import { FormTextField } from '../../../components/forms';
@@ -15,6 +16,7 @@ function getInitialValues({ name, contactPhone, logoUrl, coverUrl, about }: Stor
 export function StoreProfileScreen() {
   const t = useStoreSettingsText();
   const { store } = useDashboardStore();
+  const isNameLocked = !canRenameStore(store);
   const [isLogoUploading, setIsLogoUploading] = useState(false);
   const [isCoverUploading, setIsCoverUploading] = useState(false);
 
@@ -28,9 +30,9 @@ export function StoreProfileScreen() {
       <FormTextField
         name="name"
         label={t('fields.name')}
-        readOnly={store.verified}
-        icon={store.verified ? 'lock-outline' : undefined}
-        hint={store.verified ? t('profile.verifiedNameHint') : undefined}
+        readOnly={isNameLocked}
+        icon={isNameLocked ? 'lock-outline' : undefined}
+        hint={isNameLocked ? t('profile.lockedNameHint') : undefined}
       />
       <FormTextField
         name="contactPhone"

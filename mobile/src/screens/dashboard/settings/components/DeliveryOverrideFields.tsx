@@ -1,4 +1,5 @@
 import { GOVERNORATES, type Governorate } from '@nahar/shared/geography/governorates';
+import { SIZES } from '@nahar/shared/tokens/metrics';
 import { useFormikContext } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, ChipRow, Row, SectionTitle, Text } from '../../../../components';
@@ -13,10 +14,10 @@ function OverrideRow({ governorate, defaultFee }: { governorate: Governorate; de
   const t = useStoreSettingsText();
   const name = useFormat().governorate(governorate);
   return (
-    <Row>
-      <Text variant="label" style={styles.nameColumn}>
-        {name}
-      </Text>
+    <Row align="start">
+      <View style={[styles.nameColumn, styles.nameCell]}>
+        <Text variant="label">{name}</Text>
+      </View>
       <View style={styles.feeColumn}>
         <FormTextField
           hideLabel
@@ -94,6 +95,7 @@ export function DeliveryOverrideFields() {
 
 const styles = StyleSheet.create({
   nameColumn: { flex: 5 },
+  nameCell: { minHeight: SIZES.control, justifyContent: 'center' },
   feeColumn: { flex: 5 },
   daysColumn: { flex: 3 },
 });

@@ -1,2 +1,0 @@
-export { StoreApplicationScreen } from '../storeApplication/StoreApplicationScreen';
-export { DashboardScreen } from './DashboardScreen';
