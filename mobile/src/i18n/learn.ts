@@ -7,7 +7,7 @@ export const useLearnText = defineTranslations('learn', {
     courses: 'Courses',
     noCourses: 'No courses here yet',
     noCoursesMessage: 'Meanwhile, the planner can work out the system that you need.',
-    openPlanner: 'Plan your system',
+    openPlanner: 'Size your system',
     noLessons: 'This course has no lessons yet',
     allCourses: 'All courses',
     continueTitle: 'Continue where you stopped',

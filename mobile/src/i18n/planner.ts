@@ -2,7 +2,7 @@ import { defineTranslations } from './defineTranslations';
 
 export const usePlannerText = defineTranslations('planner', {
   en: {
-    title: 'Plan your system',
+    title: 'Size your system',
     subtitle: '{{governorate}} · {{hours}} sun hours a day',
     changeGovernorate: 'Change the governorate',
     governorateTitle: 'Where will the system be?',
@@ -48,7 +48,7 @@ export const usePlannerText = defineTranslations('planner', {
       panel: 'Panels',
       battery: 'Battery',
       inverter: 'Inverter',
-      browse: '{{part}}: {{size}}. Browse products',
+      browse: 'Opens the matching products',
       leadAcid: 'The battery size is for lithium. With gel or lead-acid you need {{energy}}.',
       uncoveredHours: 'This covers {{hours}} of the 24 hours. The rest needs the grid or a generator.',
     },
@@ -144,7 +144,7 @@ export const usePlannerText = defineTranslations('planner', {
       panel: 'الألواح',
       battery: 'البطارية',
       inverter: 'الإنفرتر',
-      browse: '{{part}}: {{size}}. تصفّح المنتجات',
+      browse: 'يفتح المنتجات المناسبة',
       leadAcid: 'سعة البطارية محسوبة لليثيوم. مع الجل أو الرصاص تحتاج {{energy}}.',
       uncoveredHours: 'الحساب يغطي {{hours}} من 24 ساعة، والباقي على الوطنية أو المولدة.',
     },

@@ -1,7 +1,7 @@
 import { getLinkKind } from '@nahar/shared/courses/lesson-markdown';
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, type GestureResponderEvent } from 'react-native';
 import { Button, showToast } from '../../../components';
 import { useCoursesText } from '../../../i18n/courses';
 import { openTab } from '../../../navigation/navigationRef';
@@ -25,8 +25,15 @@ function useOpenLink(url: string): () => Promise<void> {
 export function InlineLink({ url, children }: { url: string; children: ReactNode }) {
   const openLink = useOpenLink(url);
   if (!getLinkKind(url)) return children;
+
+  function handlePress(event?: GestureResponderEvent) {
+    // In a browser, `href` makes the link work by keyboard, and its default action would reload the page.
+    event?.preventDefault();
+    void openLink();
+  }
+
   return (
-    <TextSpan kind="link" role="link" onPress={openLink}>
+    <TextSpan kind="link" role="link" href={url} onPress={handlePress}>
       {children}
     </TextSpan>
   );

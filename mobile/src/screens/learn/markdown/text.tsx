@@ -26,7 +26,7 @@ export function TextBlock({ children }: { children: ReactNode }) {
 export type SpanKind = keyof ReturnType<typeof useStyles>;
 
 /** Inherits its size and colour from the enclosing `TextBlock`. */
-export function TextSpan({ kind, ...textProps }: TextProps & { kind?: SpanKind }) {
+export function TextSpan({ kind, ...textProps }: TextProps & { kind?: SpanKind; href?: string }) {
   const styles = useStyles();
   return <NativeText {...textProps} style={kind && styles[kind]} />;
 }

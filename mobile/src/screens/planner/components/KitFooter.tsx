@@ -1,6 +1,7 @@
 import type { Kit } from '@nahar/shared/planner/kit';
 import { Price, Row, Stack, Text } from '../../../components';
 import { useKitsText } from '../../../i18n/kits';
+import { useIsWide } from '../../../theme';
 import { useKitTitle } from '../hooks/useKitTitle';
 import { AddKitButton } from './AddKitButton';
 
@@ -8,15 +9,22 @@ import { AddKitButton } from './AddKitButton';
 export function KitFooter({ kit }: { kit: Kit }) {
   const t = useKitsText();
   const title = useKitTitle(kit);
+  const isWide = useIsWide();
+  const Layout = isWide ? Row : Stack;
   return (
-    <Stack gap="xs">
-      <Row>
+    <Layout gap={isWide ? 'lg' : 'xs'}>
+      <Row flex={isWide}>
         <Text flex variant="label" tone="secondary" numberOfLines={1}>
           {title}
         </Text>
         <Price amountIqd={kit.totalIqd} />
+        <Text variant="caption" tone="muted">
+          {t('beforeFitting')}
+        </Text>
       </Row>
-      <AddKitButton kit={kit} label={t('addToCart')} />
-    </Stack>
+      <Stack flex={isWide}>
+        <AddKitButton kit={kit} label={t('addToCart')} />
+      </Stack>
+    </Layout>
   );
 }

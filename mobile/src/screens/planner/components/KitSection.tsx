@@ -11,11 +11,13 @@ import {
   Switch,
   type AsyncQuery,
 } from '../../../components';
+import { useIsOnline } from '../../../hooks/useConnection';
 import { useFormat } from '../../../i18n';
 import { useKitsText } from '../../../i18n/kits';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePlannerInput } from '../hooks/usePlannerInput';
 import { KitCard } from './KitCard';
+import { OtherPartsBanner } from './OtherPartsBanner';
 
 const KIT_CARD_HEIGHT = 320;
 
@@ -41,6 +43,7 @@ function KitResults({
   }
   return (
     <>
+      <OtherPartsBanner kits={[singleStore, multiStore].filter((kit) => kit !== null)} />
       {singleStore && <KitCard kit={singleStore} governorate={governorate} />}
       {multiStore && (
         <KitCard
@@ -61,6 +64,7 @@ export function KitSection({
   governorate: Governorate;
 }) {
   const t = useKitsText();
+  const isOnline = useIsOnline();
   const [{ lithiumOnly }, updateInput] = usePlannerInput();
   return (
     <Stack>
@@ -72,9 +76,13 @@ export function KitSection({
           onChange={(value) => updateInput({ lithiumOnly: value })}
         />
       </Stack>
-      <AsyncContent query={query} skeleton={<SkeletonList count={1} height={KIT_CARD_HEIGHT} />}>
-        {(kits) => <KitResults {...kits} governorate={governorate} />}
-      </AsyncContent>
+      {isOnline || query.currentData ? (
+        <AsyncContent query={query} skeleton={<SkeletonList count={1} height={KIT_CARD_HEIGHT} />}>
+          {(kits) => <KitResults {...kits} governorate={governorate} />}
+        </AsyncContent>
+      ) : (
+        <Banner icon="wifi-off" message={t('offline')} />
+      )}
       <SectionTitle title={t('beforeBuying')} />
       <Banner tone="warning" icon="wrench-outline" title={t('installerTitle')} message={t('installer')} />
       <Banner icon="cash-multiple" title={t('extrasTitle')} message={t('extras')} />

@@ -30,23 +30,21 @@ interface SizeTileProps {
 function SizeTile({ category, rating, filters }: SizeTileProps) {
   const t = usePlannerText();
   const navigation = useAppNavigation();
-  const part = t(`size.${category}`);
-  const amount = formatThousands(rating);
   const unit = category === 'battery' ? 'kWh' : 'kW';
   return (
     <Pressable
-      label={t('size.browse', { part, size: `${amount} ${unit}` })}
+      accessibilityHint={t('size.browse')}
       onPress={() => navigation.push('Products', { category, ...filters })}
       style={{ flex: 1, alignItems: 'center' }}
     >
       <CategoryArt category={category} />
       <Text variant="title" align="center" ltr>
-        {amount}
+        {formatThousands(rating)}
         <Text variant="small" tone="secondary" ltr>{` ${unit}`}</Text>
       </Text>
       <Row gap="none">
         <Text variant="small" tone="muted">
-          {part}
+          {t(`size.${category}`)}
         </Text>
         <Icon name="chevron-right" size={16} tone="accent" />
       </Row>

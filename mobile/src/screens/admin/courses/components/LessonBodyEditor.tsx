@@ -11,9 +11,6 @@ import type { MarkdownEditor } from '../useMarkdownEditor';
 import { MarkdownField } from './MarkdownField';
 
 const VIEWS = ['write', 'preview'] as const;
-/** Fits above the keyboard of a small phone. */
-const PHONE_INPUT_HEIGHT = 240;
-const WIDE_INPUT_HEIGHT = 420;
 
 function LessonPreview() {
   const t = useCourseEditorText();
@@ -33,7 +30,7 @@ export function LessonBodyEditor({ editor }: { editor: MarkdownEditor }) {
     return (
       <Row align="stretch" gap="lg">
         <Stack flex>
-          <MarkdownField editor={editor} height={WIDE_INPUT_HEIGHT} />
+          <MarkdownField editor={editor} />
         </Stack>
         <Stack flex style={styles.previewFrame}>
           <ScrollView
@@ -59,7 +56,7 @@ export function LessonBodyEditor({ editor }: { editor: MarkdownEditor }) {
         value={view}
         onChange={setView}
       />
-      {view === 'write' ? <MarkdownField editor={editor} height={PHONE_INPUT_HEIGHT} /> : <LessonPreview />}
+      {view === 'write' ? <MarkdownField editor={editor} /> : <LessonPreview />}
     </>
   );
 }

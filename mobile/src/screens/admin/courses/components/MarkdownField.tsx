@@ -1,13 +1,19 @@
 import { Banner, Chip, ChipRow, Row, Stack } from '../../../../components';
 import { FormTextField } from '../../../../components/forms';
 import { useCourseEditorText } from '../../../../i18n/courseEditor';
+import { useIsWide } from '../../../../theme';
 import { UploadTile } from '../../../photos/UploadTile';
 import { usePhotoPicker } from '../../../photos/usePhotoPicker';
 import { useUploadErrorMessage } from '../../../photos/useUploadErrorMessage';
 import { TOOLBAR_SNIPPETS } from '../markdownSnippets';
 import type { MarkdownEditor } from '../useMarkdownEditor';
 
-export function MarkdownField({ editor, height }: { editor: MarkdownEditor; height: number }) {
+/** Fits above the keyboard of a small phone. */
+const PHONE_INPUT_HEIGHT = 240;
+const WIDE_INPUT_HEIGHT = 380;
+
+export function MarkdownField({ editor }: { editor: MarkdownEditor }) {
+  const isWide = useIsWide();
   const t = useCourseEditorText();
   const { pictures, insertSnippet, setSelection } = editor;
   const uploadErrorMessage = useUploadErrorMessage(pictures.uploads);
@@ -15,7 +21,7 @@ export function MarkdownField({ editor, height }: { editor: MarkdownEditor; heig
 
   return (
     <Stack gap="sm">
-      <ChipRow wrap>
+      <ChipRow wrap={isWide}>
         <Chip icon="image-plus" label={t('addPicture')} onPress={openPicker} />
         {TOOLBAR_SNIPPETS.map((snippet) => (
           <Chip
@@ -46,7 +52,7 @@ export function MarkdownField({ editor, height }: { editor: MarkdownEditor; heig
         multiline
         autoCapitalize="none"
         onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
-        inputStyle={{ height }}
+        inputStyle={{ height: isWide ? WIDE_INPUT_HEIGHT : PHONE_INPUT_HEIGHT }}
       />
       {pickerDialog}
     </Stack>
