@@ -18,6 +18,10 @@ export const useOrdersText = defineTranslations('orders', {
     quantity: 'Quantity {{qty}}',
     moreItems_one: 'and 1 more product',
     moreItems_other: 'and {{count}} more products',
+    placed: {
+      title: 'Your order is placed',
+      message: 'We will notify you as soon as the store confirms it.',
+    },
     timeline: 'Order status',
     reached: {
       pending: 'The store got your order',
@@ -75,6 +79,7 @@ export const useOrdersText = defineTranslations('orders', {
     moreItems_few: 'و{{count}} منتجات أخرى',
     moreItems_many: 'و{{count}} منتجاً آخر',
     moreItems_other: 'و{{count}} منتج آخر',
+    placed: { title: 'أُرسل طلبك', message: 'سنخبرك فور أن يؤكده المتجر.' },
     timeline: 'حالة الطلب',
     reached: {
       pending: 'وصل طلبك إلى المتجر',

@@ -19,7 +19,7 @@ export function CartTotal({ deliverableGroups }: { deliverableGroups: CartGroup[
 
   return (
     <>
-      <Row wrap gap="none" role="group" aria-label={t('grandTotal')} justify="between">
+      <Row wrap gap="xs" role="group" aria-label={t('grandTotal')} justify="between">
         <Text variant="subheading">
           {t('grandTotal')}
           <Text

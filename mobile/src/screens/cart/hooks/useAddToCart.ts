@@ -62,20 +62,29 @@ function combineResults(results: AdditionResult[]): AdditionResult {
   return results.every((result) => result === 'noStock') ? 'noStock' : 'addedInPart';
 }
 
-/** Returns a function that adds products, reports the result in a toast and returns whether the cart changed. */
-export function useAddToCart(): (additions: CartAddition[]) => boolean {
+/**
+ * Returns a function that adds products and reports the result in a toast.
+ * With `opensCart`, it opens the cart and reports only a problem.
+ */
+export function useAddToCart({ opensCart = false } = {}): (additions: CartAddition[]) => void {
   const t = useCartToastText();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const openCart = () => navigation.navigate('Cart', undefined, { pop: true });
 
   return (additions) => {
     const results = additions.map((addition) => dispatch(addProduct(addition)));
     const result = combineResults(results);
-    showToast({
-      message: result === 'cartFull' ? t('cartFull', { max: LIMITS.checkoutLineCount }) : t(result),
-      tone: result === 'added' ? 'success' : 'info',
-      action: { label: t('viewCart'), onPress: () => navigation.navigate('Cart') },
-    });
-    return results.includes('added') || results.includes('addedInPart');
+    const message = result === 'cartFull' ? t('cartFull', { max: LIMITS.checkoutLineCount }) : t(result);
+    if (opensCart) {
+      openCart();
+      if (result !== 'added') showToast({ message });
+    } else {
+      showToast({
+        message,
+        tone: result === 'added' ? 'success' : 'info',
+        action: { label: t('viewCart'), onPress: openCart },
+      });
+    }
   };
 }

@@ -11,6 +11,7 @@ import type { FailedAttempt } from '../components/RejectionBanner';
 export function useCheckoutForm(initialValues: CheckoutValues) {
   const dispatch = useAppDispatch();
   const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(null);
+  // A copy of the form's value, because the quote is needed before the form that submits it is created.
   const [governorate, setGovernorate] = useState(initialValues.governorate);
   const { groups, quoteQuery } = useQuotedCart(governorate);
 

@@ -1,5 +1,5 @@
 import type { Order, OrderItem } from '@nahar/shared/orders/types';
-import { Card, Divider, Pressable, StoreAvatar } from '../../../components';
+import { Banner, Card, Divider, Pressable, StoreAvatar } from '../../../components';
 import { useOrdersText } from '../../../i18n/orders';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTheme } from '../../../theme';
@@ -31,6 +31,9 @@ export function BuyerOrderDetail({ order, isBuyer }: { order: Order; isBuyer: bo
 
   return (
     <>
+      {isBuyer && order.status === 'pending' && (
+        <Banner tone="success" title={t('placed.title')} message={t('placed.message')} />
+      )}
       <OrderTimeline order={order} party={isBuyer ? 'buyer' : 'store'} />
       <CashCard order={order} dueLabel={t('cashToPrepare')} />
       <OrderItemsCard order={order} renderItem={renderItem} />

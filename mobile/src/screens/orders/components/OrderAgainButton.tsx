@@ -1,7 +1,6 @@
 import type { Order, OrderItem } from '@nahar/shared/orders/types';
 import { Button, type ButtonProps } from '../../../components';
 import { useOrdersText } from '../../../i18n/orders';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAddToCart, type CartAddition } from '../../cart/hooks/useAddToCart';
 
 /** The line keeps the price that was paid; the cart then reports any change in price, stock or availability. */
@@ -20,11 +19,10 @@ export function OrderAgainButton({
   ...buttonProps
 }: { order: Order } & Pick<ButtonProps, 'flex' | 'compact'>) {
   const t = useOrdersText();
-  const addToCart = useAddToCart();
-  const navigation = useAppNavigation();
+  const addToCart = useAddToCart({ opensCart: true });
 
   function addOrderToCart() {
-    if (addToCart(order.items.map((item) => toCartAddition(order, item)))) navigation.navigate('Cart');
+    addToCart(order.items.map((item) => toCartAddition(order, item)));
   }
 
   return (

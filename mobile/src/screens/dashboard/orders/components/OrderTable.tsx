@@ -1,5 +1,13 @@
 import type { Order } from '@nahar/shared/orders/types';
-import { AsyncContent, PagedListFooter, Price, Stack, Text, usePagedItems } from '../../../../components';
+import {
+  AsyncContent,
+  PagedListFooter,
+  Price,
+  Stack,
+  Text,
+  useLayoutWidth,
+  usePagedItems,
+} from '../../../../components';
 import { DataTable, type Column } from '../../../../components/data';
 import { useStoreOrdersText } from '../../../../i18n/storeOrders';
 import { OrderStatusBadge } from '../../../orders/components/OrderStatusBadge';
@@ -8,6 +16,10 @@ import type { StoreOrderList } from '../hooks/useStoreOrders';
 import { NoOrders } from './NoOrders';
 import { OrderFilters } from './OrderFilters';
 import { WaitingTime } from './WaitingTime';
+
+/** A narrower table keeps only the essential columns. */
+const MIN_FULL_TABLE_WIDTH = 520;
+const ESSENTIAL_COLUMN_KEYS = ['number', 'status'];
 
 interface OrderTableProps {
   orderList: StoreOrderList;
@@ -60,11 +72,14 @@ function useOrderColumns(): Column<Order>[] {
 
 export function OrderTable({ orderList, selectedOrderId, onSelect }: OrderTableProps) {
   const t = useStoreOrdersText();
-  const columns = useOrderColumns();
+  const [width, handleLayout] = useLayoutWidth(MIN_FULL_TABLE_WIDTH);
+  const columns = useOrderColumns().filter(
+    ({ key }) => width >= MIN_FULL_TABLE_WIDTH || ESSENTIAL_COLUMN_KEYS.includes(key),
+  );
   const { query } = orderList;
   const { items, loadMore } = usePagedItems<Order>(query);
   return (
-    <Stack flex padding="lg">
+    <Stack flex padding="lg" onLayout={handleLayout}>
       <OrderFilters orderList={orderList} />
       <AsyncContent query={query}>
         {() => (

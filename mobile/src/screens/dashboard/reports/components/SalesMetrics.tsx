@@ -1,33 +1,64 @@
 import { calculateChange, formatChange, formatDayRange } from '@nahar/shared/reports/format-report';
 import { countDays } from '@nahar/shared/reports/ranges';
-import type { SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
+import type { SalesSummary } from '@nahar/shared/reports/types';
 import { StyleSheet } from 'react-native';
 import { Badge, Price, Row, Stack, Text } from '../../../../components';
 import { MetricCard } from '../../../../components/data';
 import { useFormat, useLanguage } from '../../../../i18n';
 import { useReportLabels, useReportsText } from '../../../../i18n/reports';
 
-function MetricValue({ summary, metric }: { summary: SalesSummary; metric: keyof SalesTotals }) {
+const AMOUNT_CARD_WIDTH = 240;
+const COUNT_CARD_WIDTH = 160;
+
+const METRIC_ICONS = {
+  revenueIqd: { icon: 'cash-multiple', tone: 'accent' },
+  orderCount: { icon: 'package-variant-closed-check', tone: 'success' },
+  cancelledCount: { icon: 'close-circle-outline', tone: 'error' },
+  averageOrderIqd: { icon: 'receipt-text-outline', tone: 'info' },
+} as const;
+
+interface SalesMetricProps {
+  summary: SalesSummary;
+  metric: keyof typeof METRIC_ICONS;
+  label: string;
+  hint: string;
+}
+
+function ChangeBadge({ change, isRiseFavourable }: { change: number; isRiseFavourable: boolean }) {
+  if (change === 0) return <Badge tone="muted" label={formatChange(change)} />;
+  const isRise = change > 0;
+  return (
+    <Badge
+      icon={isRise ? 'arrow-up' : 'arrow-down'}
+      tone={isRise === isRiseFavourable ? 'success' : 'error'}
+      label={formatChange(change)}
+    />
+  );
+}
+
+function SalesMetric({ summary, metric, label, hint }: SalesMetricProps) {
   const format = useFormat();
   const value = summary.totals[metric];
   const change = calculateChange(value, summary.previous[metric]);
-  const isRiseFavourable = metric !== 'cancelledCount';
-  return (
+  const isAmount = metric === 'revenueIqd' || metric === 'averageOrderIqd';
+  const content = (
     <>
-      {metric.endsWith('Iqd') ? (
+      {isAmount ? (
         <Price amountIqd={value} size="headline" tone={metric === 'revenueIqd' ? 'accent' : 'text'} />
       ) : (
         <Text variant="headline">{format.number(value)}</Text>
       )}
-      {change === 0 && <Badge tone="muted" label={formatChange(change)} />}
-      {change !== null && change !== 0 && (
-        <Badge
-          icon={change > 0 ? 'arrow-up' : 'arrow-down'}
-          tone={change > 0 === isRiseFavourable ? 'success' : 'error'}
-          label={formatChange(change)}
-        />
-      )}
+      {change !== null && <ChangeBadge change={change} isRiseFavourable={metric !== 'cancelledCount'} />}
     </>
+  );
+  return (
+    <MetricCard
+      {...METRIC_ICONS[metric]}
+      label={label}
+      hint={hint}
+      value={content}
+      style={isAmount ? styles.amountCard : styles.countCard}
+    />
   );
 }
 
@@ -37,47 +68,33 @@ export function SalesMetrics({ summary }: { summary: SalesSummary }) {
   const format = useFormat();
   const { totals, previous } = summary;
   const previousRange = formatDayRange(previous, useLanguage());
+  const metrics: Omit<SalesMetricProps, 'summary'>[] = [
+    {
+      metric: 'revenueIqd',
+      label: labels.revenue,
+      hint: t('revenueParts', {
+        goods: format.number(totals.goodsIqd),
+        fees: format.number(totals.deliveryFeesIqd),
+      }),
+    },
+    { metric: 'orderCount', label: labels.deliveredOrders, hint: t('inDays', { count: countDays(summary) }) },
+    {
+      metric: 'cancelledCount',
+      label: labels.cancelledOrders,
+      hint: t('otherEndings', {
+        rejected: format.number(totals.rejectedCount),
+        undelivered: format.number(totals.undeliveredCount),
+      }),
+    },
+    { metric: 'averageOrderIqd', label: labels.averageOrder, hint: t('withDeliveryFee') },
+  ];
 
   return (
     <Stack gap="xs">
       <Row wrap gap="md" align="stretch">
-        <MetricCard
-          label={labels.revenue}
-          icon="cash-multiple"
-          value={<MetricValue summary={summary} metric="revenueIqd" />}
-          hint={t('revenueParts', {
-            goods: format.number(totals.goodsIqd),
-            fees: format.number(totals.deliveryFeesIqd),
-          })}
-          style={styles.amountCard}
-        />
-        <MetricCard
-          label={labels.deliveredOrders}
-          icon="package-variant-closed-check"
-          tone="success"
-          value={<MetricValue summary={summary} metric="orderCount" />}
-          hint={t('inDays', { count: countDays(summary) })}
-          style={styles.countCard}
-        />
-        <MetricCard
-          label={labels.cancelledOrders}
-          icon="close-circle-outline"
-          tone="error"
-          value={<MetricValue summary={summary} metric="cancelledCount" />}
-          hint={t('otherEndings', {
-            rejected: format.number(totals.rejectedCount),
-            undelivered: format.number(totals.undeliveredCount),
-          })}
-          style={styles.countCard}
-        />
-        <MetricCard
-          label={labels.averageOrder}
-          icon="receipt-text-outline"
-          tone="info"
-          value={<MetricValue summary={summary} metric="averageOrderIqd" />}
-          hint={t('withDeliveryFee')}
-          style={styles.amountCard}
-        />
+        {metrics.map((props) => (
+          <SalesMetric key={props.metric} summary={summary} {...props} />
+        ))}
       </Row>
       <Text variant="caption" tone="muted">
         {t(previous.orderCount > 0 ? 'comparedWith' : 'noComparison', { range: previousRange })}
@@ -85,9 +102,6 @@ export function SalesMetrics({ summary }: { summary: SalesSummary }) {
     </Stack>
   );
 }
-
-const AMOUNT_CARD_WIDTH = 240;
-const COUNT_CARD_WIDTH = 160;
 
 const styles = StyleSheet.create({
   amountCard: { flexBasis: AMOUNT_CARD_WIDTH },

@@ -4,8 +4,10 @@ import type { RootState } from '../store/rootReducer';
 import type { AppDispatch } from '../store/store';
 import { ordersApi } from './ordersApi';
 
+type OrderMove = Omit<OrderStatusEvent, 'storeId'>;
+
 /** The event does not name who made the move; the refetch that follows it does. */
-function advanceOrder(order: Order, { orderId, status, at }: OrderStatusEvent): void {
+function advanceOrder(order: Order, { orderId, status, at }: OrderMove): void {
   if (order.id !== orderId || !isLaterStatus(status, order.status)) return;
   order.status = status;
   order.history.push({
@@ -17,10 +19,10 @@ function advanceOrder(order: Order, { orderId, status, at }: OrderStatusEvent): 
   });
 }
 
-/** Shows a status event in every cached copy of its order at once, then refetches. Ignores a late event. */
-export function applyOrderEvent(event: OrderStatusEvent) {
+/** Applies a move to every cached copy of its order, ahead of the refetch. Ignores a late event. */
+export function advanceCachedOrder(event: OrderMove) {
   return (dispatch: AppDispatch, getState: () => RootState): void => {
-    const { updateQueryData, selectCachedArgsForQuery, invalidateTags } = ordersApi.util;
+    const { updateQueryData, selectCachedArgsForQuery } = ordersApi.util;
     const advanceList = ({ pages }: { pages: OrderPage[] }) => {
       for (const order of pages.flatMap((page) => page.items)) advanceOrder(order, event);
     };
@@ -31,6 +33,5 @@ export function applyOrderEvent(event: OrderStatusEvent) {
         dispatch(updateQueryData(endpointName, filters, advanceList));
       }
     }
-    dispatch(invalidateTags([{ type: 'Order', id: event.orderId }, 'OrderList']));
   };
 }
