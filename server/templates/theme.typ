@@ -6,8 +6,6 @@
 
 #let apply-theme(body) = {
   set text(font: "IBM Plex Sans Arabic", size: 9.5pt, lang: data.language, fill: colors.text)
-  // PDF readers reverse the letters of an optional Arabic ligature when they copy or search it.
-  set text(ligatures: false)
   set par(leading: 0.85em)
   show heading: set text(size: 12pt, fill: colors.onBrand)
   show heading: set block(above: 20pt, below: 10pt)

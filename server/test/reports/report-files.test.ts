@@ -146,7 +146,8 @@ test('the Arabic PDF lays a mixed-script row out from the right, with digits unr
   const runsFromRight = runs
     .filter((run) => run.pageNumber === pageNumber && run.y === y)
     .sort((first, second) => second.x - first.x);
+  // The font joins ئ and ي into one glyph, whose two letters pdf.js extracts in either order.
   expect(runsFromRight.map(({ text }) => text).join(' ')).toMatch(
-    /^لوح جينكو Tiger Neo 585W .*ثنائي الوجه.* 1,250,000 د\W*ع/,
+    /^لوح جينكو Tiger Neo 585W \(ثنا[ئي]{2} الوجه\) 1 1,250,000 د\.ع/,
   );
 });

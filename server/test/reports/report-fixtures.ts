@@ -35,8 +35,12 @@ export async function downloadReport(store, options) {
 }
 
 /** Returns `[{ sheet, data }]`. */
+export function readWorkbook(content) {
+  return readExcelFile(content);
+}
+
 export async function downloadWorkbook(store, options = {}) {
-  return readExcelFile(await downloadReport(store, { format: 'xlsx', language: 'en', ...options }));
+  return readWorkbook(await downloadReport(store, { format: 'xlsx', language: 'en', ...options }));
 }
 
 /** Returns a PDF's text runs with their page and position. */
