@@ -65,8 +65,9 @@ create table product_listings (
   search_vector tsvector not null
 );
 
-create index product_listings_by_price on product_listings (category, price_iqd, id) include (store_id);
-create index product_listings_by_unit_price on product_listings (category, unit_price, id);
+-- The included columns let the other sorts use an index-only scan too.
+create index product_listings_by_price on product_listings (category, price_iqd, id)
+  include (store_id, in_stock, on_offer, unit_price, watts, battery_type);
 create index product_listings_by_stock on product_listings (in_stock, id);
 create index product_listings_by_store on product_listings (store_id);
 create index product_listings_by_item on product_listings (item_key);

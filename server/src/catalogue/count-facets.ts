@@ -4,7 +4,7 @@ import type { BatteryType, Category } from '@nahar/shared/catalogue/types';
 import { getWattBands, isWithinWattRange } from '@nahar/shared/catalogue/watt-bands';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { buildListingSource } from './listing-source';
+import { buildListingSource, buildPlanComment } from './listing-source';
 import { foldBrand } from './search/tokenize-text';
 
 /** The number of products that share one combination of facet values. */
@@ -28,6 +28,7 @@ async function selectFacetGroups(
   // A category page offers no other categories, so it need not scan them. A search or a store page does.
   const isCategoryPage = !filters.q && !filters.storeId;
   const { rows } = await sql<{ groups: FacetGroup[] | null }>`
+    ${buildPlanComment(commonFilters)}
     select json_agg(groups) as groups from (
       select category, battery_type as "batteryType", watts, brand_key as "brandKey", brand, count(*)
       from ${buildListingSource(isCategoryPage ? { ...commonFilters, category } : commonFilters)}

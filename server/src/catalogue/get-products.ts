@@ -4,32 +4,40 @@ import type { Governorate } from '@nahar/shared/geography/governorates';
 import { sql, type RawBuilder } from 'kysely';
 import { createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
-import { buildListingSource } from './listing-source';
+import { buildListingSource, STORES_JOIN } from './listing-source';
 import { buildCardJson, buildDeliversTo, buildDeliveryFee, buildListedProductJson } from './product-json';
+import { serializeWithJson } from './serialize-with-json';
 
 const SAME_MODEL_COUNT = 12;
 
 const ALL_LISTINGS = buildListingSource({});
+const ALL_LISTINGS_WITH_STORES = buildListingSource({}, STORES_JOIN);
 
-/** Selects other stores' offers for the item of the outer query's `viewed` listing. */
-function buildSameModelJson(governorate: Governorate | undefined): RawBuilder<ProductCard[]> {
-  return sql`(
-    select coalesce(
-      json_agg(${buildCardJson(governorate)} order by offers.orderable desc, offers.delivered_price, offers.id),
-      '[]'
-    )
+interface ProductDetailRow {
+  product: ListedProduct;
+  bestOtherOffer: ProductCard | null;
+  sameModelJson: string;
+}
+
+/** Selects the ranked cards of other stores' offers for the item of the outer query's `viewed` listing. */
+function buildSameModelQuery(governorate: Governorate | undefined): RawBuilder<unknown> {
+  return sql`
+    select array_agg(
+      ${buildCardJson(governorate)} order by offers.orderable desc, offers.delivered_price, offers.id
+    ) as cards
     from (
       select
         listings.id,
         listings.in_stock and ${buildDeliversTo(governorate)} as orderable,
         listings.price_iqd + ${buildDeliveryFee(governorate)} as delivered_price
-      from ${ALL_LISTINGS} and listings.item_key = viewed.item_key and listings.store_id <> viewed.store_id
+      from ${ALL_LISTINGS_WITH_STORES}
+        and listings.item_key = viewed.item_key and listings.store_id <> viewed.store_id
       order by orderable desc, delivered_price, listings.id
       limit ${sql.lit(SAME_MODEL_COUNT)}
     ) as offers
     join products on products.id = offers.id
     join stores on stores.id = products.store_id
-  )`;
+  `;
 }
 
 /** Returns Infinity for an offer that is sold out or not deliverable. */
@@ -37,29 +45,35 @@ function getDeliveredPrice(offer: ProductCard): number {
   return offer.stock > 0 && offer.delivery ? getEffectivePrice(offer) + offer.delivery.feeIqd : Infinity;
 }
 
-/** `sameModel` is ranked, so only its first offer can be cheaper. A tie goes to the viewed product. */
-function findCheapestProductId(product: ProductCard, [bestOtherOffer]: ProductCard[]): string | null {
+/** A tie goes to the viewed product. */
+function findCheapestProductId({ product, bestOtherOffer }: ProductDetailRow): string | null {
   if (!bestOtherOffer) return null;
   const cheapest = getDeliveredPrice(bestOtherOffer) < getDeliveredPrice(product) ? bestOtherOffer : product;
   return Number.isFinite(getDeliveredPrice(cheapest)) ? cheapest.id : null;
 }
 
-export async function getProductDetail(
+/** Returns a `ProductDetail` as JSON text. */
+export async function getProductDetailJson(
   { database }: ServerContext,
   productId: string,
   governorate: Governorate | undefined,
-): Promise<ProductDetail> {
-  const { rows } = await sql<{ product: ListedProduct; sameModel: ProductCard[] }>`
-    select ${buildListedProductJson(governorate)} as product, ${buildSameModelJson(governorate)} as same_model
+): Promise<string> {
+  const { rows } = await sql<ProductDetailRow>`
+    select
+      ${buildListedProductJson(governorate)} as product,
+      same_model.cards[1] as best_other_offer,
+      coalesce(array_to_json(same_model.cards)::text, '[]') as same_model_json
     from (
       select listings.id, listings.store_id, listings.item_key from ${ALL_LISTINGS} and listings.id = ${productId}
     ) as viewed
     join products on products.id = viewed.id
     join stores on stores.id = products.store_id
+    cross join lateral (${buildSameModelQuery(governorate)}) as same_model
   `.execute(database);
-  if (!rows[0]) throw createNotFoundError('Product');
-  const { product, sameModel } = rows[0];
-  return { ...product, sameModel, cheapestProductId: findCheapestProductId(product, sameModel) };
+  const [row] = rows;
+  if (!row) throw createNotFoundError('Product');
+  const fields = { ...row.product, cheapestProductId: findCheapestProductId(row) };
+  return serializeWithJson<ProductDetail, 'sameModel'>(fields, 'sameModel', row.sameModelJson);
 }
 
 /** Returns the listed products among `productIds`, in that order. */

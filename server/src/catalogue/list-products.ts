@@ -1,42 +1,57 @@
-import type { Page } from '@nahar/shared/api/pagination';
 import type { ProductPage } from '@nahar/shared/catalogue/listing';
 import type { ProductsQuery } from '@nahar/shared/catalogue/listing-schemas';
-import type { ProductCard } from '@nahar/shared/catalogue/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { toPage } from '../platform/database/pagination';
 import { countFacets } from './count-facets';
-import { buildCursorCondition, encodeCursor, getListingOrder } from './listing-order';
-import { buildListingSource } from './listing-source';
+import { buildCursor, buildCursorCondition, getListingOrder } from './listing-order';
+import { buildListingSource, buildPlanComment } from './listing-source';
 import { buildCardJson } from './product-json';
 import { correctSearchText } from './search/correct-search-text';
+import { serializeWithJson } from './serialize-with-json';
 
-/** Chooses the page's ids among the narrow listing rows, and only then reads those products. */
-async function selectCardPage({ database }: ServerContext, query: ProductsQuery): Promise<Page<ProductCard>> {
-  const order = getListingOrder(query);
-  const direction = sql.raw(order.direction);
-  // The limit is a literal because PostgreSQL does not reuse a plan whose limit is a parameter.
-  const { rows } = await sql<{ card: ProductCard; sortKey: number | boolean }>`
-    select ${buildCardJson(query.governorate)} as card, page.sort_key
-    from (
-      select listings.id, ${order.key} as sort_key
-      from ${buildListingSource(query)} and ${buildCursorCondition(order, query.cursor)}
-      order by sort_key ${direction}, listings.id ${direction}
-      limit ${sql.lit(query.limit + 1)}
-    ) as page
-    join products on products.id = page.id
-    join stores on stores.id = products.store_id
-    order by page.sort_key ${direction}, page.id ${direction}
-  `.execute(database);
-  const { items, nextCursor } = toPage(rows, query.limit, ({ sortKey, card }) =>
-    encodeCursor(sortKey, card.id),
-  );
-  return { items: items.map(({ card }) => card), nextCursor };
+interface CardPage {
+  itemsJson: string;
+  nextCursor: string | null;
 }
 
-export async function listProducts(context: ServerContext, query: ProductsQuery): Promise<ProductPage> {
-  if (query.cursor) return selectCardPage(context, query);
-  const [page, counts] = await Promise.all([selectCardPage(context, query), countFacets(context, query)]);
-  const didYouMean = counts.total === 0 ? await correctSearchText(context, query) : undefined;
-  return { ...page, ...counts, didYouMean };
+/** Chooses the page's ids among the narrow listing rows, and only then reads those products. */
+async function selectCardPage({ database }: ServerContext, query: ProductsQuery): Promise<CardPage> {
+  const order = getListingOrder(query);
+  const orderBy = sql.raw(`order by sort_key ${order.direction}, listing_id ${order.direction}`);
+  // The limit is a literal because PostgreSQL does not reuse a plan whose limit is a parameter.
+  const limit = sql.lit(query.limit);
+  const { rows } = await sql<CardPage>`
+    ${buildPlanComment(query)}
+    with page as (
+      select listings.id as listing_id, ${order.key} as sort_key
+      from ${buildListingSource(query, order.join)} and ${buildCursorCondition(order, query.cursor)}
+      ${orderBy} limit ${limit} + 1
+    )
+    select
+      array_to_json(array(
+        select ${buildCardJson(query.governorate)}
+        from page
+        join products on products.id = page.listing_id
+        join stores on stores.id = products.store_id
+        ${orderBy} limit ${limit}
+      ))::text as items_json,
+      case when (select count(*) from page) > ${limit} then (
+        select ${buildCursor('sortKey', 'listingId')} from page ${orderBy} offset ${limit} - 1 limit 1
+      ) end as next_cursor
+  `.execute(database);
+  return rows[0] as CardPage;
+}
+
+async function summarizeResults(context: ServerContext, query: ProductsQuery): Promise<Partial<ProductPage>> {
+  const { total, facets } = await countFacets(context, query);
+  return { total, facets, didYouMean: total === 0 ? await correctSearchText(context, query) : undefined };
+}
+
+/** Returns a `ProductPage` as JSON text. */
+export async function getProductPageJson(context: ServerContext, query: ProductsQuery): Promise<string> {
+  const [{ itemsJson, nextCursor }, summary] = await Promise.all([
+    selectCardPage(context, query),
+    query.cursor ? undefined : summarizeResults(context, query),
+  ]);
+  return serializeWithJson<ProductPage, 'items'>({ ...summary, nextCursor }, 'items', itemsJson);
 }

@@ -2,6 +2,7 @@ import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
 import { isId } from '@nahar/shared/validation/fields';
 import { sql, type RawBuilder } from 'kysely';
 import { createFieldError } from '../platform/api-error';
+import { STORES_JOIN } from './listing-source';
 import { buildDeliveryFee } from './product-json';
 import { findNamedCategory } from './search/search-query';
 
@@ -10,6 +11,8 @@ export interface ListingOrder {
   key: RawBuilder<unknown>;
   keyType: keyof typeof CURSOR_KEY_PATTERNS;
   direction: 'asc' | 'desc';
+  /** The join that `key` reads from, besides `listings`. */
+  join?: RawBuilder<unknown>;
 }
 
 const CURSOR_SEPARATOR = '_';
@@ -30,6 +33,15 @@ function getRelevanceOrder({ q }: ProductFilters): ListingOrder {
   return { key, keyType: 'bigint', direction: 'desc' };
 }
 
+function getDeliveredPriceOrder({ governorate }: ProductFilters): ListingOrder {
+  // `offset 0` keeps the subquery from being inlined, so each fee is computed per store and not per product.
+  const join = sql`
+    join (select id, ${buildDeliveryFee(governorate)} as fee_iqd from stores offset 0) as fees
+    on fees.id = listings.store_id
+  `;
+  return { key: sql`listings.price_iqd + fees.fee_iqd`, keyType: 'bigint', direction: 'asc', join };
+}
+
 export function getListingOrder(filters: ProductFilters): ListingOrder {
   switch (filters.sort ?? 'relevance') {
     case 'relevance':
@@ -42,11 +54,7 @@ export function getListingOrder(filters: ProductFilters): ListingOrder {
     case 'price_desc':
       return { key: sql`listings.price_iqd`, keyType: 'bigint', direction: 'desc' };
     case 'delivered_price':
-      return {
-        key: sql`listings.price_iqd + ${buildDeliveryFee(filters.governorate)}`,
-        keyType: 'bigint',
-        direction: 'asc',
-      };
+      return getDeliveredPriceOrder(filters);
     case 'unit_price':
       return {
         key: sql`coalesce(listings.unit_price, listings.price_iqd + ${sql.lit(MISSING_UNIT_PRICE_OFFSET)})`,
@@ -54,12 +62,12 @@ export function getListingOrder(filters: ProductFilters): ListingOrder {
         direction: 'asc',
       };
     case 'rating':
-      return { key: sql`stores.rating_avg`, keyType: 'float8', direction: 'desc' };
+      return { key: sql`stores.rating_avg`, keyType: 'float8', direction: 'desc', join: STORES_JOIN };
   }
 }
 
-export function encodeCursor(sortKey: number | boolean, productId: string): string {
-  return `${sortKey}${CURSOR_SEPARATOR}${productId}`;
+export function buildCursor(sortKeyColumn: string, idColumn: string): RawBuilder<string> {
+  return sql`${sql.ref(sortKeyColumn)}::text || ${sql.lit(CURSOR_SEPARATOR)} || ${sql.ref(idColumn)}`;
 }
 
 /** Returns the condition for the rows after `cursor`. Throws `invalid_input` for a cursor of another form. */

@@ -5,9 +5,9 @@ import {
   suggestionsQuerySchema,
 } from '@nahar/shared/catalogue/listing-schemas';
 import { allowAnyone, defineRoute } from '../platform/http/route';
-import { getProductDetail, listProductsByIds } from './get-products';
+import { getProductDetailJson, listProductsByIds } from './get-products';
 import { listOffers } from './list-offers';
-import { listProducts } from './list-products';
+import { getProductPageJson } from './list-products';
 import { suggestSearches } from './search/suggest-searches';
 
 export const listingRoutes = [
@@ -17,7 +17,10 @@ export const listingRoutes = [
     summary: 'List, filter and search products; the first page adds the total and facets',
     access: allowAnyone,
     query: productsQuerySchema,
-    handle: (context, { query }) => listProducts(context, query),
+    handle(context, { query, reply }) {
+      reply.type('application/json');
+      return getProductPageJson(context, query);
+    },
   }),
   defineRoute({
     method: 'GET',
@@ -51,6 +54,9 @@ export const listingRoutes = [
     summary: 'Read a product with its store and the same item in other stores',
     access: allowAnyone,
     query: deliveryQuerySchema,
-    handle: (context, { params, query }) => getProductDetail(context, params.id, query.governorate),
+    handle(context, { params, query, reply }) {
+      reply.type('application/json');
+      return getProductDetailJson(context, params.id, query.governorate);
+    },
   }),
 ];

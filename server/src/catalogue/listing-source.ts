@@ -1,16 +1,31 @@
-import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
+import { pageSizeField } from '@nahar/shared/api/pagination';
+import type { ProductFilters, ProductsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { sql, type RawBuilder } from 'kysely';
+import { CUSTOM_PLAN_COMMENT } from '../platform/database/create-database';
 import { buildSearchCondition } from './search/search-query';
 import { foldBrand } from './search/tokenize-text';
 
+export const STORES_JOIN = sql`join stores on stores.id = listings.store_id`;
+
+const DEFAULT_PAGE_SIZE = pageSizeField.getDefault();
+
+/** Unlike a join, `not in` is a hash lookup that keeps the order of an index scan, so facets need no sort. */
+function buildStoreCondition({ verified, governorate }: ProductFilters): RawBuilder<unknown> {
+  const exclusions = [sql`status <> 'approved'`];
+  if (verified) exclusions.push(sql`not verified`);
+  if (governorate) exclusions.push(sql`${governorate} <> all(governorates)`);
+  return sql`listings.store_id not in (select id from stores where ${sql.join(exclusions, sql` or `)})`;
+}
+
 /**
- * Returns the `from` and `where` clauses that select the listed products matching `filters`, as
- * `listings` joined to `stores`. A caller may append further conditions with `and`.
+ * Returns the `from` and `where` clauses that select the listed products matching `filters`, as `listings`.
+ * A caller may append conditions with `and`.
  */
-export function buildListingSource(filters: ProductFilters): RawBuilder<unknown> {
-  const conditions: RawBuilder<unknown>[] = [sql`stores.status = 'approved'`];
-  if (filters.verified) conditions.push(sql`stores.verified`);
-  if (filters.governorate) conditions.push(sql`stores.governorates @> array[${filters.governorate}]`);
+export function buildListingSource(
+  filters: ProductFilters,
+  join: RawBuilder<unknown> = sql``,
+): RawBuilder<unknown> {
+  const conditions = [buildStoreCondition(filters)];
   if (filters.storeId) conditions.push(sql`listings.store_id = ${filters.storeId}`);
   if (filters.category) conditions.push(sql`listings.category = ${filters.category}`);
   if (filters.batteryType) conditions.push(sql`listings.battery_type = ${filters.batteryType}`);
@@ -23,7 +38,18 @@ export function buildListingSource(filters: ProductFilters): RawBuilder<unknown>
   if (filters.maxPrice !== undefined) conditions.push(sql`listings.price_iqd <= ${filters.maxPrice}`);
   if (filters.q) conditions.push(buildSearchCondition('listings.searchVector', filters.q));
   return sql`
-    product_listings as listings join stores on stores.id = listings.store_id
+    product_listings as listings ${join}
     where ${sql.join(conditions, sql` and `)}
   `;
+}
+
+/**
+ * Browsing a category reuses one plan. Anything else is planned for its own values, because their
+ * selectivity varies a thousandfold and their combinations would crowd out other prepared statements.
+ */
+export function buildPlanComment(query: Partial<ProductsQuery>): RawBuilder<unknown> {
+  const { category, governorate, sort, cursor, limit = DEFAULT_PAGE_SIZE, ...otherFilters } = query;
+  const isBrowsing =
+    limit === DEFAULT_PAGE_SIZE && Object.values(otherFilters).every((value) => value === undefined);
+  return sql.raw(isBrowsing ? '' : CUSTOM_PLAN_COMMENT);
 }

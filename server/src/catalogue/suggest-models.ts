@@ -3,9 +3,11 @@ import type { SuggestionsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { isSpecKey } from '@nahar/shared/catalogue/specs';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { buildListingSource } from './listing-source';
+import { buildListingSource, buildPlanComment } from './listing-source';
 
 const SUGGESTION_COUNT = 8;
+/** Models are chosen among this many matches. Their store counts are exact. */
+const SAMPLE_SIZE = 2000;
 
 /** Suggests models that stores other than `storeId` list, the most widely listed first. */
 export async function suggestModels(
@@ -13,24 +15,26 @@ export async function suggestModels(
   storeId: string,
   { q, category }: SuggestionsQuery,
 ): Promise<ModelSuggestion[]> {
-  const otherListings = sql`${buildListingSource({ q, category })} and listings.store_id <> ${storeId}`;
+  const isOtherStore = sql`listings.store_id <> ${storeId}`;
   const { rows } = await sql<ModelSuggestion>`
-    select
-      products.category, products.title, products.brand, products.model_key, products.sale_unit,
-      products.watts, products.battery_type, products.capacity_ah, products.specs, models.store_count
-    from (
-      select min(product_id)::uuid as product_id, count(*) as store_count
-      from (
-        select listings.item_key, min(listings.id::text collate "C") as product_id
-        from ${otherListings} and listings.item_key is not null
-        group by listings.item_key, listings.store_id
-      ) as store_items
-      group by item_key
-      order by store_count desc, item_key
+    ${buildPlanComment({ q })}
+    with matches as (
+      select listings.id, listings.item_key
+      from ${buildListingSource({ q, category })} and ${isOtherStore} and listings.item_key is not null
+      limit ${sql.lit(SAMPLE_SIZE)}
+    ), models as (
+      select item_key, (array_agg(id order by id))[1] as product_id
+      from matches group by item_key order by count(*) desc, item_key
       limit ${sql.lit(SUGGESTION_COUNT)}
-    ) as models
-    join products on products.id = models.product_id
-    order by models.store_count desc, products.model_key
+    )
+    select
+      category, title, brand, model_key, sale_unit, watts, battery_type, capacity_ah, specs,
+      (
+        select count(distinct listings.store_id)
+        from ${buildListingSource({})} and ${isOtherStore} and listings.item_key = models.item_key
+      ) as store_count
+    from models join products on products.id = models.product_id
+    order by store_count desc, model_key
   `.execute(database);
   // Free extra rows describe the other store's offer, not the model.
   return rows.map((row) => ({

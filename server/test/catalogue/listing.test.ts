@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { listProducts } from '../../src/catalogue/list-products';
+import { getProductPageJson } from '../../src/catalogue/list-products';
 import { insertProducts } from '../../src/catalogue/save-products';
 import { useTestServer } from '../support/use-test-server';
 import { getIds, getListing, getWholeListing } from './listing-client';
@@ -23,7 +23,7 @@ async function countListingQueries(store) {
     transformQuery,
     transformResult: async ({ result }) => result,
   });
-  await listProducts({ ...server.context, database }, { storeId: store.id, limit: 100 });
+  await getProductPageJson({ ...server.context, database }, { storeId: store.id, limit: 100 });
   return transformQuery.mock.calls.length;
 }
 
