@@ -21,7 +21,7 @@ export type { IconName } from './icons/glyphs';
 export { Icon, IconDisc } from './icons/Icon';
 export { CodeInput } from './inputs/CodeInput';
 export { Field } from './inputs/Field';
-export { GovernorateMultiSelect, GovernorateSelect, useGovernorateOptions } from './inputs/GovernorateSelect';
+export { GovernorateSelect, useGovernorateOptions } from './inputs/GovernorateSelect';
 export { InputFrame } from './inputs/InputFrame';
 export { QuantityStepper } from './inputs/QuantityStepper';
 export { RadioGroup } from './inputs/RadioGroup';

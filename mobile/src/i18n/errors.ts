@@ -6,7 +6,6 @@ import { defineTranslations } from './defineTranslations';
 const useErrorText = defineTranslations('errors', {
   en: {
     network: 'Nahar could not be reached. Check your connection and try again.',
-    timeout: 'The connection is slow and no answer arrived. Try again.',
     invalid_input: 'Some details are not valid. Check them and try again.',
     wrong_code: 'The code is wrong or has expired.',
     invalid_photo: 'This file is not a photo that we can read. Choose a JPEG, PNG or WebP.',
@@ -48,7 +47,6 @@ const useErrorText = defineTranslations('errors', {
   },
   ar: {
     network: 'تعذّر الوصول إلى نهار. تأكد من الإنترنت وأعد المحاولة.',
-    timeout: 'الاتصال بطيء ولم يصل رد. أعد المحاولة.',
     invalid_input: 'بعض البيانات غير صحيحة. راجعها وأعد المحاولة.',
     wrong_code: 'الرمز غير صحيح أو انتهت صلاحيته.',
     invalid_photo: 'هذا الملف ليس صورة يمكن قراءتها. اختر صورة بصيغة JPEG أو PNG أو WebP.',
@@ -105,11 +103,11 @@ const useErrorText = defineTranslations('errors', {
 type ErrorText = ReturnType<typeof useErrorText>;
 
 interface RequestError {
-  code: ErrorCode | 'network' | 'timeout';
+  code: ErrorCode | 'network';
   details?: ErrorDetails;
 }
 
-const KNOWN_CODES: unknown[] = [...Object.keys(ERROR_STATUS), 'network', 'timeout'];
+const KNOWN_CODES: unknown[] = [...Object.keys(ERROR_STATUS), 'network'];
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 

@@ -1,5 +1,4 @@
 export { useCommonText } from './common';
-export { defineTranslations } from './defineTranslations';
 export { useErrorMessage } from './errors';
 export { useIssueMessage } from './issues';
 export { LanguageProvider, useLanguage } from './LanguageProvider';

@@ -9,7 +9,7 @@ import { getAxisTicks } from './getAxisTicks';
 
 const LABEL_CHARACTER_WIDTH = 7.5;
 
-export interface Bar {
+interface Bar {
   label: string;
   value: number;
   /** The tooltip and the accessible name. */
@@ -101,7 +101,8 @@ export function BarChart({
         {activeBar && (
           <ChartTooltip
             bottom={toHeight(activeBar.value)}
-            position={(activeIndex + 0.5) / bars.length}
+            center={((activeIndex + 0.5) / bars.length) * plotWidth}
+            plotWidth={plotWidth}
             text={activeBar.description}
           />
         )}

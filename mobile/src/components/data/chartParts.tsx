@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
+import { useLayoutWidth } from '../layout/useLayoutWidth';
 import { Text } from '../text/Text';
 
 export const AXIS_WIDTH = 36;
@@ -35,18 +36,25 @@ export function AxisLabel({ bottom, text }: { bottom: number; text: string }) {
   );
 }
 
-/** `position` runs from 0 at the start edge to 1 at the end edge, so the tooltip never overflows the plot. */
-export function ChartTooltip({ bottom, position, text }: { bottom: number; position: number; text: string }) {
+interface ChartTooltipProps {
+  bottom: number;
+  /** The distance from the plot's start edge to the centre of the bar. */
+  center: number;
+  plotWidth: number;
+  text: string;
+}
+
+export function ChartTooltip({ bottom, center, plotWidth, text }: ChartTooltipProps) {
   const styles = useStyles();
+  const [width, handleLayout] = useLayoutWidth();
+  const start = Math.max(0, Math.min(plotWidth - width, center - width / 2));
   return (
     <View aria-hidden style={[styles.overlay, styles.tooltipRow, { bottom }]}>
-      <View style={{ flexGrow: position }} />
-      <View style={styles.tooltip}>
+      <View onLayout={handleLayout} style={[styles.tooltip, { start }]}>
         <Text variant="caption" weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {text}
         </Text>
       </View>
-      <View style={{ flexGrow: 1 - position }} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-export { BarChart, type Bar } from './BarChart';
+export { BarChart } from './BarChart';
 export { DataTable, type Column } from './DataTable';
 export { MetricCard } from './MetricCard';
 export { SplitView } from './SplitView';

@@ -32,5 +32,10 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.brand,
   },
-  overlay: { position: 'absolute', top: -spacing.xs, end: -spacing.xs },
+  overlay: {
+    position: 'absolute',
+    top: -spacing.xs,
+    end: -spacing.xs,
+    boxShadow: `0 0 0 2px ${colors.raised}`,
+  },
 }));

@@ -80,7 +80,7 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     borderRadius: radius.lg,
     borderWidth: sizes.hairline,
     borderColor: colors.border,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.panel,
     boxShadow: `0 8px 24px ${withTint(colors.scrim, 0.35)}`,
     pointerEvents: 'box-none',
   },

@@ -8,7 +8,7 @@ import {
 import { RadioGroup } from '../inputs/RadioGroup';
 import { SegmentedControl } from '../inputs/SegmentedControl';
 import { Select, type SelectProps } from '../inputs/Select';
-import { Checkbox, Switch, type ToggleProps } from '../inputs/toggles';
+import { Checkbox, type ToggleProps } from '../inputs/toggles';
 import type { ChoiceProps } from '../types';
 import { useFormField, type FormFieldProps } from './useFormField';
 
@@ -33,11 +33,6 @@ export function FormGovernorateMultiSelect({
   ...inputProps
 }: FormFieldProps<GovernorateMultiSelectProps>) {
   return <GovernorateMultiSelect {...inputProps} {...useFormField<Governorate[]>(name)} />;
-}
-
-export function FormSwitch({ name, ...inputProps }: FormFieldProps<ToggleProps>) {
-  const { value, onChange } = useFormField<boolean | undefined>(name);
-  return <Switch {...inputProps} value={Boolean(value)} onChange={onChange} />;
 }
 
 export function FormCheckbox({ name, ...inputProps }: FormFieldProps<ToggleProps>) {

@@ -5,7 +5,6 @@ export {
   FormRadioGroup,
   FormSegmentedControl,
   FormSelect,
-  FormSwitch,
 } from './choiceFields';
 export { FormSubmitButton } from './FormSubmitButton';
 export { FormTextField } from './FormTextField';

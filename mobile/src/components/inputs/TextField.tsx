@@ -1,6 +1,6 @@
 import { getTextDirection } from '@nahar/shared/text/bidi';
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { createStyles, useDirection, useTheme } from '../../theme';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
@@ -44,6 +44,8 @@ export function TextField(props: TextFieldProps) {
   const directionStyle: TextStyle = {
     textAlign: isRtl ? 'right' : 'left',
     writingDirection: ltr ? 'ltr' : (getTextDirection(inputProps.value ?? '') ?? direction),
+    // Android ignores `writingDirection` and orders digit groups by the view's layout direction.
+    ...(ltr && Platform.OS === 'android' && { direction: 'ltr' }),
   };
 
   return (

@@ -49,6 +49,7 @@ export function Header(props: HeaderProps) {
               variant={isWide ? 'headline' : 'title'}
               numberOfLines={1}
               userText
+              style={styles.title}
             >
               {title}
             </Text>
@@ -78,4 +79,6 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     borderBottomColor: colors.brand,
   },
   titleRow: { minHeight: sizes.control },
+  // A truncating text clips the tail of a final ر, which overhangs its box.
+  title: { paddingEnd: spacing.xs },
 }));

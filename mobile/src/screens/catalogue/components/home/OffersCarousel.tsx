@@ -44,7 +44,7 @@ function OfferSlides({ offers, height }: { offers: ProductCard[]; height: number
             slideWidth={slideWidth}
             width={width}
             height={height}
-            onIndexChange={setActiveIndex}
+            onIndexChange={(index) => setActiveIndex(Math.min(index, positionCount - 1))}
           />
         )}
       </View>

@@ -1,6 +1,5 @@
 import { getDeliveryTerms } from '@nahar/shared/stores/delivery';
 import type { Store } from '@nahar/shared/stores/types';
-import { Linking } from 'react-native';
 import {
   Button,
   Card,
@@ -11,11 +10,11 @@ import {
   StoreAvatar,
   StoreName,
   Text,
-  useErrorToast,
 } from '../../../../components';
 import { useCommonText, useFormat } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { callPhone } from '../../../../services/phone.service';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGovernorate } from '../../../../store/preferencesSlice';
 import { createStyles } from '../../../../theme';
@@ -33,8 +32,8 @@ export function StoreProfile({ store }: { store: Store }) {
   const format = useFormat();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const showErrorToast = useErrorToast();
   const governorate = useAppSelector(selectGovernorate);
+  const { contactPhone } = store;
 
   return (
     <Card padding="none" gap="none" style={styles.card}>
@@ -64,15 +63,15 @@ export function StoreProfile({ store }: { store: Store }) {
             accessibilityLabel={t('product.chatWithStore')}
             onPress={() => navigation.navigate('NewConversation', { storeId: store.id })}
           />
-          {store.contactPhone ? (
+          {contactPhone ? (
             <Button
               flex
               compact
               variant="secondary"
               icon="phone"
-              label={format.phone(store.contactPhone)}
-              accessibilityLabel={`${common('call')} ${format.phone(store.contactPhone)}`}
-              onPress={() => Linking.openURL(`tel:${store.contactPhone}`).catch(showErrorToast)}
+              label={format.phone(contactPhone)}
+              accessibilityLabel={`${common('call')} ${format.phone(contactPhone)}`}
+              onPress={() => callPhone(contactPhone)}
             />
           ) : null}
         </Row>
