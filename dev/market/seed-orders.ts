@@ -2,6 +2,7 @@ import { selectStoreProducts } from '@nahar/server/catalogue/store-products';
 import { announceOrderStatus } from '@nahar/server/orders/announce-order-status';
 import { selectOrders, toOrder } from '@nahar/server/orders/select-orders';
 import type { ServerContext } from '@nahar/server/platform/context';
+import { LOW_STOCK_THRESHOLD } from '@nahar/shared/catalogue/product-limits';
 import type { Product } from '@nahar/shared/catalogue/types';
 import { getBaghdadDay, getDayStart } from '@nahar/shared/dates/baghdad-time';
 import { isOrderOpen, type OrderStatus } from '@nahar/shared/orders/status';
@@ -75,23 +76,34 @@ function planOrders(random: Random, stores: DemoStore[], users: DemoUsers): Orde
     .sort((first, second) => first.placedAt.getTime() - second.placedAt.getTime());
 }
 
-/** Records every order in the ledger, after a restock of the units sold, so that each stock still equals its ledger. */
+/** Records every order in the ledger, after a restock of the units ordered, and sets each stock to its ledger. */
 async function recordOrdersInLedger({ database }: ServerContext): Promise<void> {
   await sql`
     with lines as (
-      select orders.*, (item ->> 'productId')::uuid as product_id, (item ->> 'qty')::integer as qty,
-        status in ('cancelled', 'rejected', 'undelivered') as is_restored
+      select orders.*, (item ->> 'productId')::uuid as product_id, (item ->> 'qty')::integer as qty
       from orders, jsonb_array_elements(items) as item
     )
     insert into stock_ledger (product_id, delta, cause, order_id, user_id, created_at)
-    select product_id, sum(qty), 'edited', null::uuid, owner_id, min(lines.created_at) - interval '1 day'
-    from lines join stores on stores.id = store_id where not is_restored group by product_id, owner_id
-    union all
     select product_id, -qty, 'order_pending', id, buyer_id, created_at from lines
     union all
     select product_id, qty, 'order_' || status, id, (history -> -1 ->> 'byUserId')::uuid, ended_at
-    from lines where is_restored
+    from lines where status = any(${FAILED_STATUSES})
+    union all
+    select product_id, sum(qty), 'edited', null, owner_id, min(lines.created_at) - interval '1 day'
+    from lines join stores on stores.id = store_id group by product_id, owner_id
+    order by created_at
   `.execute(database);
+  await sql`
+    update products set stock = (select coalesce(sum(delta), 0) from stock_ledger where product_id = products.id)
+  `.execute(database);
+}
+
+/** Sold-out and low-stock products get no orders, because a cancelled one would restock them. */
+function listOrderableProducts(context: ServerContext, store: DemoStore): Promise<Product[]> {
+  return selectStoreProducts(context, store.id)
+    .where('stock', '>', LOW_STOCK_THRESHOLD)
+    .orderBy('id')
+    .execute();
 }
 
 export async function seedOrders(
@@ -102,8 +114,7 @@ export async function seedOrders(
 ): Promise<void> {
   const { database } = context;
   const productsByStore = new Map<DemoStore, Product[]>();
-  for (const store of stores)
-    productsByStore.set(store, await selectStoreProducts(context, store.id).orderBy('id').execute());
+  for (const store of stores) productsByStore.set(store, await listOrderableProducts(context, store));
 
   const rows = planOrders(random, stores, users).map((plan) =>
     generateOrder(random, plan, productsByStore.get(plan.store) ?? []),

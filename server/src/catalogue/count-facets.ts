@@ -65,7 +65,7 @@ function sumCountsBy(
 function countBrands(groups: FacetGroup[]): Record<string, number> {
   const smallestFirst = groups.toSorted((first, second) => first.count - second.count);
   const namesByKey = new Map(smallestFirst.map(({ brandKey, brand }) => [brandKey, brand]));
-  return sumCountsBy(groups, (group) => namesByKey.get(group.brandKey));
+  return sumCountsBy(groups, ({ brandKey }) => brandKey && namesByKey.get(brandKey));
 }
 
 export async function countFacets(

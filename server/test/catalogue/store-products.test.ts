@@ -45,6 +45,15 @@ describe('adding a product', () => {
     expect((await postProduct({ priceIqd: '١٥٠٬٠٠٠' })).body.priceIqd).toBe(150_000);
   });
 
+  test.each(['ﷺ', '㌖', "'", '\\', ':'])('text made of %s is saved as written', async (character) => {
+    const fields = {
+      title: character.repeat(120),
+      brand: character.repeat(60),
+      modelKey: character.repeat(80),
+    };
+    expect((await postProduct(fields)).body).toMatchObject(fields);
+  });
+
   test('unknown spec keys are kept as extra rows', async () => {
     const specs = { crossSection: 6, 'بلد المنشأ': 'ألمانيا', 'max. temp_c': 90 };
     expect((await postProduct({ specs })).body.specs).toEqual(specs);

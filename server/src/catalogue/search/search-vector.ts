@@ -5,6 +5,9 @@ import { isNumberWord, splitSegments, splitWords } from './split-words';
 import { findTerm, tokenizeText } from './tokenize-text';
 import type { UNIT_SPELLINGS } from './trade-terms';
 
+/** PostgreSQL rejects a lexeme over 2 KB, which folding can produce by expanding ligatures. */
+const MAX_LEXEME_LENGTH = 200;
+
 /** Indexes a word from each segment onwards, so that a prefix query finds the middle of a model number. */
 function listWordLexemes(word: string): string[] {
   const segments = splitSegments(word);
@@ -48,5 +51,5 @@ export function buildSearchVector(product: ProductValues): string {
     ...listWordLexemes(splitWords(product.modelKey).join('-')),
     ...listCapacityLexemes(product),
   ];
-  return [...new Set(lexemes)].join(' ');
+  return [...new Set(lexemes)].filter((lexeme) => lexeme.length <= MAX_LEXEME_LENGTH).join(' ');
 }

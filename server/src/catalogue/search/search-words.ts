@@ -20,10 +20,12 @@ export function listSearchWords(texts: string[]): SearchWord[] {
 }
 
 export async function saveSearchWords({ database }: ServerContext, texts: string[]): Promise<void> {
+  const words = listSearchWords(texts);
+  if (words.length === 0) return;
   // Concurrent transactions insert in the same order, so they cannot deadlock.
   await sql`
     insert into search_words
-    select * from json_populate_recordset(null::search_words, ${JSON.stringify(listSearchWords(texts))})
+    select * from json_populate_recordset(null::search_words, ${JSON.stringify(words)})
     order by word
     on conflict do nothing
   `.execute(database);
