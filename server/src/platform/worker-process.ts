@@ -2,6 +2,7 @@ import { fork, type Serializable } from 'node:child_process';
 import path from 'node:path';
 import type { ApiErrorBody } from '@nahar/shared/api/errors';
 import { ApiError } from './api-error';
+import { resolveServerPath } from './server-path';
 
 interface WorkerOptions {
   /** The caller's `import.meta.url`. The worker is the file `<name>.worker.ts` beside it. */
@@ -22,6 +23,7 @@ export function runWorkerProcess<Result>(options: WorkerOptions, request: Serial
   // The worker is a TypeScript file in the source, and a JavaScript file in the bundle.
   const extension = path.extname(moduleUrl);
   const worker = fork(new URL(`${name}.worker${extension}`, moduleUrl), {
+    cwd: resolveServerPath(),
     execArgv: [
       ...(extension === '.ts' ? ['--import', 'tsx'] : []),
       ...(maxHeapMegabytes ? [`--max-old-space-size=${maxHeapMegabytes}`] : []),

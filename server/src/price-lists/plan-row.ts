@@ -27,11 +27,11 @@ const REQUIRED_KEYS: ColumnKey[] = ['title', 'category', 'priceIqd'];
 const TEXT_KEYS: ColumnKey[] = ['brand', 'modelKey', 'description'];
 
 /** Ignores the differences that exporting and importing `stored` would itself introduce. */
-function isSameValue(stored: ColumnValue, imported: ColumnValue): boolean {
+function isSameValue(key: ColumnKey, stored: ColumnValue, imported: ColumnValue): boolean {
   if (stored === imported) return true;
   return (
     typeof stored === 'string' &&
-    (imported === null ? isDash(stored) : normalizeCellText(stored) === imported)
+    (imported === null ? isDash(stored) : normalizeCellText(stored, key) === imported)
   );
 }
 
@@ -46,7 +46,7 @@ function listFieldChanges(values: RowValues, current?: Product): FieldChange[] {
     }))
     .filter(
       ({ field, from, to }) =>
-        !isSameValue(from, to) && (!isSpecKey(field) || CATEGORY_SPEC_KEYS[category].includes(field)),
+        !isSameValue(field, from, to) && (!isSpecKey(field) || CATEGORY_SPEC_KEYS[category].includes(field)),
     );
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@nahar/shared/limits';
 import { COLUMN_KEYS, getColumnHeader, getColumnLabel } from '@nahar/shared/price-lists/columns';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { readPriceList } from '../../src/price-lists/sheets/read-price-list';
@@ -37,6 +37,7 @@ describe('CSV layouts', () => {
     ['a title above the header', `قائمة أسعار، كانون الثاني; 2027\n\n${CSV}`],
     ['a sep= line', `sep=;\n${CSV.replaceAll(',', ';')}`],
     ['spaces around cells', CSV.replaceAll(',', ' , ')],
+    ['non-breaking spaces', CSV.replaceAll(' ', '\u00a0')],
     ['a repeated header', CSV.replace('A-2', 'sku,title,priceIqd\nA-2')],
   ])('%s gives the same rows', async (_, text) => {
     const priceList = await readText(text);
@@ -44,19 +45,23 @@ describe('CSV layouts', () => {
     expect(priceList.problems).toEqual([]);
   });
 
-  test('a quoted title survives any delimiter beside an empty cell', async () => {
-    const titles = fc
+  test('a quoted description survives any delimiter beside an empty cell', async () => {
+    const descriptions = fc
       .string({ unit: fc.constantFrom(...'aب ,;\t|"\n'), maxLength: 20 })
       .map((text) => `x${text}x`);
-    const property = fc.asyncProperty(titles, fc.constantFrom(',', ';', '\t'), async (title, delimiter) => {
-      const rows = [
-        ['sku', 'brand', 'title'],
-        ['', '', `"${title.replaceAll('"', '""')}"`],
-      ];
-      expect(getValues(await readText(rows.map((row) => row.join(delimiter)).join('\n')))).toEqual([
-        { title },
-      ]);
-    });
+    const property = fc.asyncProperty(
+      descriptions,
+      fc.constantFrom(',', ';', '\t'),
+      async (description, delimiter) => {
+        const rows = [
+          ['sku', 'brand', 'description'],
+          ['', '', `"${description.replaceAll('"', '""')}"`],
+        ];
+        expect(getValues(await readText(rows.map((row) => row.join(delimiter)).join('\n')))).toEqual([
+          { description },
+        ]);
+      },
+    );
     await fc.assert(property, { seed: 1, numRuns: 50 });
   });
 
@@ -121,6 +126,8 @@ describe('cells', () => {
     ['price', '1000000001', 'max'],
     ['price', '$120', 'not_number'],
     ['stock', '-1', 'min'],
+    ['model', '6.29E+12', 'scientific_notation'],
+    ['title', '#REF!', 'formula_error'],
     ['category', 'furniture', 'unknown_option'],
     ['title', 'x'.repeat(LIMITS.titleLength + 1), 'max_length'],
   ])('the %s %s is refused as %s', async (column, cell, code) => {
@@ -152,6 +159,20 @@ describe('workbooks', () => {
     const date = { value: new Date('2026-12-24'), format: 'mm/dd' };
     const { problems } = await readSheets([[], ['Price list'], [], ['sku', 'systemVolts'], ['A', date]]);
     expect(problems).toMatchObject([{ row: 5, column: 'systemVolts', code: 'date_cell' }]);
+  });
+
+  test('a formula error is a problem, not an empty cell', async () => {
+    const files = unzipSync(
+      await writeExcelFile([
+        ['sku', 'price'],
+        ['A', 1],
+      ]).toBuffer(),
+    );
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    files[sheetPath] = strToU8(
+      strFromU8(files[sheetPath]).replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#N/A</v></c>'),
+    );
+    expect((await readPriceList(zipSync(files))).problems).toMatchObject([{ row: 2, code: 'formula_error' }]);
   });
 
   test('the first sheet with a header is read and later ones are reported', async () => {

@@ -18,6 +18,8 @@ export const IMPORT_PROBLEM_CODES = [
   'unknown_option',
   'below_held',
   'date_cell',
+  'formula_error',
+  'scientific_notation',
   'extra_cells',
 ] as const;
 

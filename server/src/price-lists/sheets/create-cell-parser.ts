@@ -24,6 +24,9 @@ const ALWAYS_FILLED_KEYS: ColumnKey[] = [
   'saleUnit',
   'active',
 ];
+const FORMULA_ERROR_PATTERN = /^#(?:N\/A|DIV\/0!|[A-Z]+[!?])$/;
+/** Excel saves a long number, such as a barcode, to CSV as `6.29E+12`, without its remaining digits. */
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
 function getColumnField(key: ColumnKey): Schema {
   if (key === 'stock') return stockField;
@@ -43,18 +46,21 @@ function normalizeCell(key: ColumnKey, cell: Cell): Cell {
   const aliasedOption = Object.entries(OPTION_ALIASES[key] ?? {}).find(([, aliases]) =>
     aliases.some((alias) => foldModelKey(alias) === foldModelKey(cell)),
   );
-  return aliasedOption?.[0] ?? normalizeCellText(cell);
+  return aliasedOption?.[0] ?? normalizeCellText(cell, key);
 }
 
 function parseCell(key: ColumnKey, field: Schema, cell: Cell): CellResult {
   if (cell instanceof Date) return { problem: { code: 'date_cell' } };
+  const value = getCellExcerpt(cell);
+  if (FORMULA_ERROR_PATTERN.test(value)) return { problem: { code: 'formula_error', value } };
+  if (SCIENTIFIC_NOTATION_PATTERN.test(value)) return { problem: { code: 'scientific_notation', value } };
   if (isClearingCell(key, cell)) return { value: null };
   try {
     return { value: field.validateSync(normalizeCell(key, cell), { disableStackTrace: true }) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const issue = getColumnOptions(key) ? { code: 'unknown_option' as const } : decodeIssue(error.message);
-    return { problem: { ...issue, value: getCellExcerpt(cell) } };
+    return { problem: { ...issue, value } };
   }
 }
 

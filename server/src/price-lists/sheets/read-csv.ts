@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
+import { createSizeError } from '../../platform/api-error';
 import { isBlankCell } from './cells';
 import { createFileError } from './create-file-error';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './find-header';
@@ -9,6 +10,10 @@ const DELIMITERS = [',', ';', '\t', '|', '؛', '،'];
 const DELIMITER_SAMPLE_LENGTH = 16_384;
 /** Excel reads this line as the delimiter and does not number it as a row. */
 const SEPARATOR_LINE = /^sep=.\r?\n/i;
+/** Excludes the delimiter-only lines, up to a million, that Excel appends for formatted empty rows. */
+const THROUGH_LAST_FILLED_LINE = /^.*[^,;\s][^\r\n]*/s;
+/** As many as an Excel sheet has. */
+const MAX_COLUMN_COUNT = 16_384;
 
 interface ParseOptions {
   delimiter: string;
@@ -31,6 +36,7 @@ function parseRows(text: string, { delimiter, maxRowCount, skipErrors = false }:
       skip_empty_lines: true,
       skip_records_with_error: skipErrors,
       on_record(cells, { records, empty_lines }) {
+        if (cells.length > MAX_COLUMN_COUNT) throw createSizeError('importColumnCount', MAX_COLUMN_COUNT);
         if (!cells.every(isBlankCell)) rows.push({ rowNumber: records + empty_lines, cells });
         if (rows.length === maxRowCount) throw new RowLimitReached();
         return null;
@@ -62,6 +68,7 @@ function findDelimiter(text: string): string {
 export function readCsv(content: Uint8Array, maxRowCount: number): Sheet {
   // ASCII text saved as UTF-16 is valid UTF-8, apart from its NUL bytes.
   if (!isUtf8(content) || content.includes(0)) throw createFileError('encoding');
-  const text = new TextDecoder().decode(content).replace(SEPARATOR_LINE, '');
+  const fullText = new TextDecoder().decode(content).replace(SEPARATOR_LINE, '');
+  const text = THROUGH_LAST_FILLED_LINE.exec(fullText)?.[0] ?? '';
   return { name: '', rows: parseRows(text, { delimiter: findDelimiter(text), maxRowCount }) };
 }
