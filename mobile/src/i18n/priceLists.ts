@@ -47,6 +47,9 @@ export const usePriceListsText = defineTranslations('priceLists', {
       unknown_sku: 'No product has this SKU. To add one, give its title, category and price.',
       unknown_option: 'Write one of: {{options}}.',
       below_held: 'Open orders hold {{limit}}, which is more than this count.',
+      formula_error: 'The formula in this cell gives an error. Correct it or empty the cell.',
+      scientific_notation:
+        'Excel shortened this number and may have dropped digits. Save the file as .xlsx, or write the number in full.',
       date_cell: 'Excel turned this cell into a date. Format it as text and type it again.',
       extra_cells:
         'This row has more cells than the header. Put quotation marks around a value that has a comma.',
@@ -109,6 +112,9 @@ export const usePriceListsText = defineTranslations('priceLists', {
       unknown_sku: 'لا يوجد منتج بهذا الرمز. لإضافته اكتب اسمه وفئته وسعره.',
       unknown_option: 'اكتب واحدة من هذه: {{options}}.',
       below_held: 'المحجوز للطلبات الجارية {{limit}}، وهو أكثر من هذا العدد.',
+      formula_error: 'المعادلة في هذه الخلية تعطي خطأ. صحّحها أو أفرغ الخلية.',
+      scientific_notation:
+        'اختصر Excel هذا الرقم وربما ضاعت بعض خاناته. احفظ الملف بصيغة xlsx أو اكتب الرقم كاملاً.',
       date_cell: 'حوّل Excel هذه الخلية إلى تاريخ. اجعل تنسيقها «نص» واكتبها من جديد.',
       extra_cells: 'خلايا هذا الصف أكثر من الأعمدة. ضع القيمة التي فيها فاصلة بين علامتي اقتباس.',
     },

@@ -2,7 +2,6 @@ import type { StoreProduct } from '@nahar/shared/catalogue/types';
 import { isolateText } from '@nahar/shared/text/bidi';
 import type { ReactNode } from 'react';
 import { Pressable, ProductImage, Row, Stack, Text } from '../../../../components';
-import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useDashboardNavigation } from '../../navigation';
 
 interface ProductLinkProps {
@@ -13,13 +12,9 @@ interface ProductLinkProps {
 
 /** A product's picture, title and SKU, which open its form. */
 export function ProductLink({ product, imageSize, badge }: ProductLinkProps) {
-  const t = useStoreProductsText();
   const navigation = useDashboardNavigation();
   return (
-    <Pressable
-      label={t('editProduct', { title: product.title })}
-      onPress={() => navigation.navigate('ProductForm', { productId: product.id })}
-    >
+    <Pressable role="link" onPress={() => navigation.navigate('ProductForm', { productId: product.id })}>
       <Row gap="md">
         <ProductImage photo={product.photos[0]} category={product.category} size={imageSize} />
         <Stack flex gap={badge ? 'xs' : 'none'}>

@@ -1,5 +1,6 @@
 import { createProductSchema } from '@nahar/shared/catalogue/product-schemas';
 import type { StoreProduct } from '@nahar/shared/catalogue/types';
+import { parseIqd } from '@nahar/shared/money/iqd';
 import { Formik, type FormikHelpers } from 'formik';
 import { useState } from 'react';
 import { useUpdateProductMutation } from '../../../../api/storeProductsApi';
@@ -10,6 +11,7 @@ import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useIsWide } from '../../../../theme';
 import { useFieldLabel } from '../hooks/useFieldLabel';
 import { usePriceConfirmation } from '../hooks/usePriceConfirmation';
+import { usePriceHint } from '../hooks/usePriceHint';
 import { useSaveErrorHandler } from '../hooks/useSaveErrorHandler';
 
 export type QuickField = 'priceIqd' | 'offerPriceIqd' | 'stock';
@@ -26,6 +28,7 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
   const t = useStoreProductsText();
   const common = useCommonText();
   const label = useFieldLabel()(field);
+  const getPriceHint = usePriceHint();
   const isWide = useIsWide();
   const handleSaveError = useSaveErrorHandler();
   const [updateProduct] = useUpdateProductMutation();
@@ -33,6 +36,12 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
   // The list keeps refreshing, but the stock difference is taken from the number that the user saw.
   const [initialProduct] = useState(product);
   const schema = createProductSchema.pick([field]);
+
+  function getHint(text = ''): string | undefined {
+    if (field === 'stock') return isWide ? undefined : t('stockHint');
+    if (field === 'priceIqd') return getPriceHint(text);
+    return parseIqd(text) >= product.priceIqd ? t('offerTooHigh') : (getPriceHint(text) ?? t('offerHint'));
+  }
 
   async function saveValue(values: QuickValues, form: FormikHelpers<QuickValues>) {
     const value = schema.cast(values)[field] ?? null;
@@ -51,7 +60,7 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
       validationSchema={schema}
       onSubmit={saveValue}
     >
-      {({ submitForm, isSubmitting }) => {
+      {({ values, submitForm, isSubmitting }) => {
         const input = (
           <FormTextField
             autoFocus
@@ -60,11 +69,7 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
             kind={field === 'stock' || isWide ? 'integer' : 'money'}
             label={label}
             hideLabel={isWide}
-            hint={
-              isWide
-                ? undefined
-                : { priceIqd: undefined, offerPriceIqd: t('offerHint'), stock: t('stockHint') }[field]
-            }
+            hint={getHint(values[field])}
             enterKeyHint="done"
             onSubmitEditing={isSubmitting ? undefined : submitForm}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}

@@ -1,14 +1,15 @@
+import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
 import { CATEGORIES, type Category } from '@nahar/shared/catalogue/types';
 import { withTint } from '@nahar/shared/tokens/colors';
 import { View } from 'react-native';
 import { CategoryArt, Field, Grid, Pressable, Text } from '../../../../components';
 import { useFormField } from '../../../../components/forms';
-import { useCommonText } from '../../../../i18n';
+import { useFormat } from '../../../../i18n';
 import { createStyles, useIsWide } from '../../../../theme';
 import { useFieldLabel } from '../hooks/useFieldLabel';
 
 export function CategoryField() {
-  const common = useCommonText();
+  const format = useFormat();
   const styles = useStyles();
   const isWide = useIsWide();
   const label = useFieldLabel()('category');
@@ -27,7 +28,7 @@ export function CategoryField() {
             >
               <CategoryArt category={category} size={40} />
               <Text variant="caption" weight={category === value ? 'bold' : 'medium'} align="center">
-                {common(`categories.${category}`)}
+                {format.localized(CATEGORY_LABELS[category])}
               </Text>
             </Pressable>
           ))}

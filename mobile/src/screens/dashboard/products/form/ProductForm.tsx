@@ -40,7 +40,8 @@ export function ProductForm({ product }: { product?: StoreProduct }) {
 
   function handleSaved({ category, brand, saleUnit, warrantyMonths }: StoreProduct) {
     showToast({ tone: 'success', message: product ? common('saved') : t('form.added') });
-    if (nextStepRef.current === 'close') return navigation.goBack();
+    if (nextStepRef.current === 'close')
+      return navigation.navigate('DashboardTabs', { screen: 'StoreProducts', merge: true }, { pop: true });
     formik.resetForm({ values: toFormValues({ category, brand, saleUnit, warrantyMonths }) });
     scrollRef.current?.scrollTo({ y: 0 });
   }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Badge, IconButton, Photo, Row } from '../../../../components';
+import { Badge, Icon, IconButton, Photo, Pressable, Row } from '../../../../components';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { createStyles, useTheme } from '../../../../theme';
 import { PHOTO_TILE_SIZE } from '../../../photos/UploadTile';
@@ -22,12 +22,11 @@ export function ProductPhotoTile({ url, index, photoCount, onMove, onRemove }: P
       <View>
         <Photo url={url} label={t('form.photo', { position })} style={styles.photo} />
         {index === 0 && <Badge color={colors.brand} label={t('form.mainPhoto')} style={styles.badge} />}
-        <IconButton
-          icon="close"
-          label={t('form.removePhoto', { position })}
-          onPress={onRemove}
-          style={styles.removeButton}
-        />
+        <Pressable label={t('form.removePhoto', { position })} onPress={onRemove} style={styles.removeButton}>
+          <View style={styles.removeDisc}>
+            <Icon name="close" size={16} />
+          </View>
+        </Pressable>
       </View>
       {photoCount > 1 && (
         <Row justify="between" gap="none">
@@ -51,9 +50,18 @@ export function ProductPhotoTile({ url, index, photoCount, onMove, onRemove }: P
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
+const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   tile: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.panel },
   photo: { width: PHOTO_TILE_SIZE, height: PHOTO_TILE_SIZE, backgroundColor: colors.backdrop },
   badge: { position: 'absolute', start: spacing.xs, bottom: spacing.xs },
-  removeButton: { position: 'absolute', top: 0, end: 0 },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeDisc: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.panel },
 }));

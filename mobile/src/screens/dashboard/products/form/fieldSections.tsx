@@ -2,10 +2,11 @@ import { CATEGORY_SPEC_KEYS, isTopLevelSpecKey } from '@nahar/shared/catalogue/s
 import { parseIqd } from '@nahar/shared/money/iqd';
 import { useFormikContext } from 'formik';
 import { FormSelect, FormTextField } from '../../../../components/forms';
-import { useCommonText, useFormat } from '../../../../i18n';
+import { useCommonText } from '../../../../i18n';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useFieldLabel } from '../hooks/useFieldLabel';
 import { useFieldOptions } from '../hooks/useFieldOptions';
+import { usePriceHint } from '../hooks/usePriceHint';
 import { CategoryField } from './CategoryField';
 import { ExtraRowsField } from './ExtraRowsField';
 import { FieldGrid, FormSection } from './FormSection';
@@ -38,25 +39,26 @@ export function BasicsSection() {
 
 export function PricingSection() {
   const t = useStoreProductsText();
-  const format = useFormat();
+  const getPriceHint = usePriceHint();
   const getLabel = useFieldLabel();
   const getOptions = useFieldOptions();
   const { values } = useFormikContext<ProductFormValues>();
-  const priceIqd = parseIqd(values.priceIqd);
-  const isOfferTooHigh = parseIqd(values.offerPriceIqd) >= priceIqd;
-  // Grouped digits show a missing or an extra zero at a glance.
-  const priceHint =
-    priceIqd > 0 && format.number(priceIqd) !== values.priceIqd ? format.iqd(priceIqd) : undefined;
+  const isOfferTooHigh = parseIqd(values.offerPriceIqd) >= parseIqd(values.priceIqd);
   return (
     <FormSection title={t('form.pricing')}>
       <FieldGrid>
-        <FormTextField name="priceIqd" kind="money" label={getLabel('priceIqd')} hint={priceHint} />
+        <FormTextField
+          name="priceIqd"
+          kind="money"
+          label={getLabel('priceIqd')}
+          hint={getPriceHint(values.priceIqd)}
+        />
         <FormTextField
           optional
           name="offerPriceIqd"
           kind="money"
           label={getLabel('offerPriceIqd')}
-          hint={isOfferTooHigh ? t('offerTooHigh') : undefined}
+          hint={isOfferTooHigh ? t('offerTooHigh') : getPriceHint(values.offerPriceIqd)}
         />
         <FormTextField name="stock" kind="integer" label={getLabel('stock')} hint={t('stockHint')} />
         <FormSelect name="saleUnit" label={getLabel('saleUnit')} options={getOptions('saleUnit')} />

@@ -6,8 +6,7 @@ import {
   type UpdateProductInput,
 } from '@nahar/shared/catalogue/product-schemas';
 import { CATEGORY_SPEC_KEYS, isSpecKey, isTopLevelSpecKey } from '@nahar/shared/catalogue/specs';
-import type { Category, Product } from '@nahar/shared/catalogue/types';
-import { formatNumber } from '@nahar/shared/text/numbers';
+import type { Category, Product, SaleUnit } from '@nahar/shared/catalogue/types';
 import { createTextField } from '@nahar/shared/validation/fields';
 import { encodeIssue } from '@nahar/shared/validation/issues';
 import { array, object } from '@nahar/shared/validation/yup';
@@ -20,11 +19,15 @@ const TEXT_KEYS = [
   'modelKey',
   'description',
   'warrantyMonths',
+  'priceIqd',
+  'offerPriceIqd',
   'stock',
   'watts',
   'batteryType',
   'capacityAh',
 ] as const;
+
+type TextValues = Record<(typeof TEXT_KEYS)[number], string>;
 
 export interface ExtraRow {
   label: string;
@@ -32,10 +35,8 @@ export interface ExtraRow {
 }
 
 /** Every value is the text as typed. Specs of other categories are kept, so switching back loses nothing. */
-export type ProductFormValues = Record<
-  (typeof TEXT_KEYS)[number] | 'priceIqd' | 'offerPriceIqd' | 'saleUnit',
-  string
-> & {
+export type ProductFormValues = TextValues & {
+  saleUnit: SaleUnit;
   category: Category;
   photos: string[];
   specs: Record<string, string>;
@@ -64,11 +65,9 @@ export function toFormValues(product: Partial<Product>): ProductFormValues {
   );
   const textValues = Object.fromEntries(TEXT_KEYS.map((key) => [key, String(product[key] ?? '')]));
   return {
-    ...(textValues as Record<(typeof TEXT_KEYS)[number], string>),
+    ...(textValues as TextValues),
     category: product.category ?? 'panel',
     saleUnit: product.saleUnit ?? 'piece',
-    priceIqd: product.priceIqd ? formatNumber(product.priceIqd) : '',
-    offerPriceIqd: product.offerPriceIqd ? formatNumber(product.offerPriceIqd) : '',
     photos: product.photos ?? [],
     specs: Object.fromEntries(specEntries.filter(([key]) => isSpecKey(key))),
     extraRows: specEntries.filter(([key]) => !isSpecKey(key)).map(([label, value]) => ({ label, value })),
