@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { LessonInput } from '@nahar/shared/courses/schemas';
+import { sql } from 'kysely';
 import type { ShippedCourse } from '../../content/courses/manifest';
 import type { ServerContext } from '../platform/context';
 import { resolveServerPath } from '../platform/server-path';
@@ -28,13 +29,17 @@ async function installCourse(
   return id;
 }
 
-async function installLesson({ database }: ServerContext, courseId: string, key: string): Promise<void> {
-  const { id } = await database
+async function installLessons({ database }: ServerContext, courseId: string, keys: string[]): Promise<void> {
+  const lessons = await Promise.all(keys.map(readShippedLesson));
+  const insertedRows = await database
     .insertInto('lessons')
-    .values({ courseId, ...toLessonRow(await readShippedLesson(key)) })
+    .values(lessons.map((lesson) => ({ courseId, ...toLessonRow(lesson) })))
     .returning('id')
-    .executeTakeFirstOrThrow();
-  await database.insertInto('installedCourseContent').values({ key, rowId: id }).execute();
+    .execute();
+  await sql`
+    insert into installed_course_content (key, row_id)
+    select * from unnest(${keys}::text[], ${insertedRows.map(({ id }) => id)}::uuid[])
+  `.execute(database);
 }
 
 /** Inserts each course and lesson whose key was never installed, so an admin's edits and deletions stand. */
@@ -51,9 +56,9 @@ export async function installCourses(context: ServerContext, courses: ShippedCou
     const courseId = installed ? installed.courseId : await installCourse(context, course);
     // An installed key without a course row means that an admin deleted the course.
     if (courseId === null) continue;
-    for (const lessonKey of course.lessonKeys) {
-      const key = `${course.key}/${lessonKey}`;
-      if (!installedByKey.has(key)) await installLesson(context, courseId, key);
-    }
+    const newKeys = course.lessonKeys
+      .map((lessonKey) => `${course.key}/${lessonKey}`)
+      .filter((key) => !installedByKey.has(key));
+    if (newKeys.length > 0) await installLessons(context, courseId, newKeys);
   }
 }
