@@ -42,6 +42,6 @@ export function findOverflowingElements(page) {
 export async function findUntranslatedText(page) {
   const text = await page.locator('#root').innerText();
   return (
-    text.match(/\{\{\w*|\b(?:undefined|null|NaN)\b|\b[a-z]{2,}(?:[._][a-z]{2,}|[A-Z][a-z]{2,})+\b/g) ?? []
+    text.match(/\{\{\w*|\b(?:undefined|null|NaN)\b|\b[a-z]{2,}(?:[._][A-Za-z]{2,}|[A-Z][a-z]{2,})+\b/g) ?? []
   );
 }

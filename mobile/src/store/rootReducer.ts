@@ -10,7 +10,7 @@ import { lessonProgressSlice } from './lessonProgressSlice';
 import { plannerSlice } from './plannerSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { recentSlice } from './recentSlice';
-import { sessionSlice, signedIn, signedOut } from './sessionSlice';
+import { selectHasProfile, sessionSlice, signedIn, signedOut } from './sessionSlice';
 
 /** Slices that belong to one account. A guest's carry over to the account that signs in. */
 const ACCOUNT_SLICES = [
@@ -33,7 +33,9 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export const storedStateReceived = createAction<Partial<RootState>>('storedStateReceived');
 
 function isAccountChange({ session }: RootState, action: UnknownAction): boolean {
-  if (!signedIn.match(action)) return signedOut.match(action);
+  // Before the profile is complete, as when a new user corrects the number, the data is still a guest's.
+  if (signedOut.match(action)) return selectHasProfile({ session });
+  if (!signedIn.match(action)) return false;
   const previousUserId = session.user?.id ?? session.expiredUserId;
   return previousUserId !== null && previousUserId !== action.payload.id;
 }

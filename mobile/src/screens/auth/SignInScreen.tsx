@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { findRoute } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasProfile, selectIsSignedIn } from '../../store/sessionSlice';
@@ -14,6 +15,13 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const hasProfile = useAppSelector(selectHasProfile);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [isEditingPhone, setIsEditingPhone] = useState(true);
+
+  useEffect(() => {
+    // Home usually comes next, and reports a failed download itself.
+    findRoute('Home')
+      ?.loadArea()
+      .catch(() => undefined);
+  }, []);
 
   useEffect(() => {
     if (hasProfile && route.name === 'SignIn') navigation.goBack();

@@ -42,7 +42,7 @@ export function getNotificationPath({
     product_hidden: `${dashboard}/products`,
     review_received: reviews,
     review_replied: reviews,
-    application_received: '/admin',
+    application_received: `/admin/applications/${storeId}`,
   } satisfies Record<NotificationType, string>;
   return paths[type] ?? '/notifications';
 }

@@ -43,7 +43,10 @@ export function AccountCard() {
             {user.name}
           </Text>
           <Text variant="small" tone="secondary">
-            {format.governorate(user.governorate)} · {format.phone(user.phone)}
+            {format.phone(user.phone)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {format.governorate(user.governorate)}
           </Text>
         </Stack>
         <IconButton
