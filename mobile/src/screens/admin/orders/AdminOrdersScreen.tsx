@@ -2,7 +2,7 @@ import { OVERDUE_AFTER_DAYS } from '@nahar/shared/admin/types';
 import type { Order } from '@nahar/shared/orders/types';
 import { useState } from 'react';
 import { useListAdminOrdersInfiniteQuery } from '../../../api/adminApi';
-import { Banner, EmptyState, SearchField, Text } from '../../../components';
+import { Banner, EmptyState, ListRow, SearchField, Text } from '../../../components';
 import type { Column } from '../../../components/data';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useCommonText, useFormat } from '../../../i18n';
@@ -26,13 +26,20 @@ export function AdminOrdersScreen({ route }: AdminScreenProps<'AdminOrders'>) {
   const emptyKey = q ? 'noMatch' : 'noneOverdue';
 
   const secondaryColumns: Column<Order>[] = [
-    { key: 'buyer', title: t('labels.buyer'), render: ({ buyerName }) => buyerName ?? t('unnamedUser') },
+    {
+      key: 'buyer',
+      title: t('labels.buyer'),
+      render: ({ buyerName }) => buyerName ?? t('orders.formerBuyer'),
+    },
     { key: 'total', title: common('total'), render: ({ totalIqd }) => format.iqd(totalIqd) },
     { key: 'createdAt', title: t('orders.placed'), render: ({ createdAt }) => format.timeAgo(createdAt) },
   ];
   const columns: Column<Order>[] = [
-    { key: 'number', title: t('orders.order'), width: 90, render: ({ number }) => String(number) },
-    { key: 'store', title: t('labels.store'), render: ({ store }) => store.name },
+    {
+      key: 'order',
+      title: t('orders.order'),
+      render: ({ number, store }) => <ListRow title={String(number)} subtitle={store.name} />,
+    },
     ...(orderId ? [] : secondaryColumns),
     {
       key: 'status',

@@ -38,7 +38,6 @@ export function StoreMenu({ onClose }: { onClose: () => void }) {
   const { isOwner } = useDashboardStore();
   const links = useDashboardLinks();
   const [isLeaving, setIsLeaving] = useState(false);
-  if (isLeaving) return <LeaveStoreDialog onClose={onClose} />;
 
   return (
     <Dialog visible title={t('menu')} onClose={onClose}>
@@ -59,6 +58,8 @@ export function StoreMenu({ onClose }: { onClose: () => void }) {
       {!isOwner && (
         <ListRow icon="logout" tone="error" title={t('leave.action')} onPress={() => setIsLeaving(true)} />
       )}
+      {/* Nested, because iOS cannot present a modal while a sibling modal is being dismissed. */}
+      {isLeaving && <LeaveStoreDialog onClose={() => setIsLeaving(false)} />}
     </Dialog>
   );
 }
