@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     predictiveBackGestureEnabled: false,
     // A restored backup would hold the stored user without the keystore entry that protects the tokens.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     intentFilters: linkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,

@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './AppProviders';
+import { GestureRoot } from './navigation/GestureRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PushGatewayContext, type PushGateway } from './services/pushGateway';
 import { startSession } from './store/startSession';
@@ -22,9 +23,11 @@ export function App({ serverUrl, pushGateway }: AppProps) {
     <Provider store={store}>
       <PersistGate persistor={persistor} onBeforeLift={() => startSession(serverUrl)}>
         <PushGatewayContext value={pushGateway}>
-          <AppProviders>
-            <RootNavigator />
-          </AppProviders>
+          <GestureRoot>
+            <AppProviders>
+              <RootNavigator />
+            </AppProviders>
+          </GestureRoot>
         </PushGatewayContext>
       </PersistGate>
     </Provider>

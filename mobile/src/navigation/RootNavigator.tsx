@@ -7,12 +7,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState, type ReactNode } from 'react';
-import { Row, Stack } from '../components';
+import { SidebarLayout } from '../components/navigation/SidebarLayout';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
 import { useCommonText } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectStartsOnSignIn } from '../store/sessionSlice';
-import { useDirection, useIsWide, useNavigationTheme } from '../theme';
+import { useDirection, useNavigationTheme } from '../theme';
 import { createLinking } from './linking';
 import { MarketSidebar } from './MarketSidebar';
 import { navigationRef, openTab } from './navigationRef';
@@ -37,15 +37,11 @@ function handleUnhandledAction(action: NavigationAction) {
 
 function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
   useBackgroundSync();
-  const isWide = useIsWide();
   const definition = findFocusedDefinition(state);
   return (
-    <Row flex gap="none" align="stretch">
-      {isWide && !definition?.fullWindow && <MarketSidebar activeTab={definition?.tab} />}
-      <Stack flex gap="none">
-        {children}
-      </Stack>
-    </Row>
+    <SidebarLayout sidebar={!definition?.fullWindow && <MarketSidebar activeTab={definition?.tab} />}>
+      {children}
+    </SidebarLayout>
   );
 }
 
