@@ -71,6 +71,7 @@ create index product_listings_by_price on product_listings (category, price_iqd,
 create index product_listings_by_stock on product_listings (in_stock, id);
 create index product_listings_by_store on product_listings (store_id);
 create index product_listings_by_item on product_listings (item_key);
+create index product_listings_by_brand on product_listings (brand_key);
 create index product_listings_offers on product_listings (category, discount, id) where on_offer and in_stock;
 -- Facets are counted by an index-only scan, in group order.
 create index product_listings_facets on product_listings (category, battery_type, watts, brand_key, brand)
@@ -118,4 +119,14 @@ for each row when ((old.stock > 0) <> (new.stock > 0)) execute function refresh_
 create table search_words (
   word text collate "C" primary key,
   spelling text not null
+);
+
+-- The product creations and edits that carried an Idempotency-Key.
+create table product_saves (
+  store_id uuid not null,
+  idempotency_key text not null,
+  request jsonb not null,
+  product_id uuid not null references products,
+  created_at timestamptz not null default now(),
+  primary key (store_id, idempotency_key)
 );

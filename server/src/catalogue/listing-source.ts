@@ -5,6 +5,7 @@ import { CUSTOM_PLAN_COMMENT } from '../platform/database/create-database';
 import { buildSearchCondition } from './search/search-query';
 import { foldBrand } from './search/tokenize-text';
 
+export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 export const STORES_JOIN = sql`join stores on stores.id = listings.store_id`;
 
 const DEFAULT_PAGE_SIZE = pageSizeField.getDefault();
@@ -44,12 +45,20 @@ export function buildListingSource(
 }
 
 /**
- * Browsing a category reuses one plan. Anything else is planned for its own values, because their
- * selectivity varies a thousandfold and their combinations would crowd out other prepared statements.
+ * Browsing a category and a plain search each reuse one plan. Anything else is planned for its own values,
+ * because their selectivity varies widely and their combinations would crowd out other prepared statements.
  */
 export function buildPlanComment(query: Partial<ProductsQuery>): RawBuilder<unknown> {
-  const { category, governorate, sort, cursor, limit = DEFAULT_PAGE_SIZE, ...otherFilters } = query;
-  const isBrowsing =
-    limit === DEFAULT_PAGE_SIZE && Object.values(otherFilters).every((value) => value === undefined);
-  return sql.raw(isBrowsing ? '' : CUSTOM_PLAN_COMMENT);
+  const {
+    q,
+    category,
+    governorate,
+    sort = 'relevance',
+    cursor,
+    limit = DEFAULT_PAGE_SIZE,
+    ...otherFilters
+  } = query;
+  const hasOtherFilters = Object.values(otherFilters).some((value) => value !== undefined);
+  const isRefinedSearch = Boolean(q) && (category !== undefined || sort !== 'relevance');
+  return hasOtherFilters || isRefinedSearch || limit !== DEFAULT_PAGE_SIZE ? CUSTOM_PLAN : sql``;
 }

@@ -3,7 +3,7 @@ import type { SuggestionsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { isSpecKey } from '@nahar/shared/catalogue/specs';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { buildListingSource, buildPlanComment } from './listing-source';
+import { buildListingSource, CUSTOM_PLAN } from './listing-source';
 
 const SUGGESTION_COUNT = 8;
 /** Models are chosen among this many matches. Their store counts are exact. */
@@ -17,7 +17,7 @@ export async function suggestModels(
 ): Promise<ModelSuggestion[]> {
   const isOtherStore = sql`listings.store_id <> ${storeId}`;
   const { rows } = await sql<ModelSuggestion>`
-    ${buildPlanComment({ q })}
+    ${CUSTOM_PLAN}
     with matches as (
       select listings.id, listings.item_key
       from ${buildListingSource({ q, category })} and ${isOtherStore} and listings.item_key is not null

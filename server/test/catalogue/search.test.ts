@@ -50,6 +50,8 @@ describe('matching', () => {
     ['Arabic-Indic digits', '٥٨٥', ['jinko']],
     ['a category in either language', 'بطاريه', ['dyness', 'ritar']],
     ['singular and plural', 'الواح', ['frame', 'jinko', 'longi']],
+    ['the words that every panel implies', 'الواح طاقة شمسية', ['jinko', 'longi']],
+    ["a category's long name", 'بطاريات الطاقة الشمسية', ['dyness', 'ritar']],
     ['a trade spelling', 'عاكسة هايبرد', ['growatt']],
     ['a brand in the other script', 'گروات', ['growatt']],
     ['a phrase', 'منظم شحن إي بي إيفر', ['epever']],

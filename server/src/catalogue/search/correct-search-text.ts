@@ -2,7 +2,7 @@ import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
 import { LIMITS } from '@nahar/shared/limits';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import { buildListingSource, buildPlanComment } from '../listing-source';
+import { buildListingSource, CUSTOM_PLAN } from '../listing-source';
 import { buildSearchQuery } from './search-query';
 import { CORRECTABLE_WORD, listSearchWords, type SearchWord } from './search-words';
 import { findTerm } from './tokenize-text';
@@ -78,7 +78,7 @@ export async function correctSearchText(
   if (candidates.length === 0) return undefined;
 
   const { rows } = await sql<{ text: string }>`
-    ${buildPlanComment({ q })}
+    ${CUSTOM_PLAN}
     select candidates.text
     from unnest(${candidates}::text[], ${candidates.map(buildSearchQuery)}::tsquery[])
       with ordinality as candidates (text, query, position),

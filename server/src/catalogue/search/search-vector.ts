@@ -8,6 +8,9 @@ import type { UNIT_SPELLINGS } from './trade-terms';
 /** PostgreSQL rejects a lexeme over 2 KB, which folding can produce by expanding ligatures. */
 const MAX_LEXEME_LENGTH = 200;
 
+/** Shoppers add these words to a search for panels, whether or not a title has them. */
+const IMPLIED_PANEL_TERMS = ['solar', 'energy'];
+
 /** Indexes a word from each segment onwards, so that a prefix query finds the middle of a model number. */
 function listWordLexemes(word: string): string[] {
   const segments = splitSegments(word);
@@ -43,6 +46,7 @@ function listCapacityLexemes(product: ProductValues): string[] {
 export function buildSearchVector(product: ProductValues): string {
   const lexemes = [
     product.category,
+    ...(product.category === 'panel' ? IMPLIED_PANEL_TERMS : []),
     foldModelKey(product.batteryType ?? ''),
     ...listTextLexemes(product.title),
     ...listTextLexemes(product.brand),

@@ -3,7 +3,7 @@ import type { SuggestionsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { LIMITS } from '@nahar/shared/limits';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import { buildListingSource, buildPlanComment } from '../listing-source';
+import { buildListingSource, CUSTOM_PLAN } from '../listing-source';
 import { findNamedCategory } from './search-query';
 
 const SUGGESTION_COUNT = 8;
@@ -23,7 +23,7 @@ export async function suggestSearches(
   query: SuggestionsQuery,
 ): Promise<SearchSuggestion[]> {
   const { rows } = await sql<SearchSuggestion>`
-    ${buildPlanComment(query)}
+    ${CUSTOM_PLAN}
     select products.title as text, products.category
     from (select listings.id from ${buildListingSource(query)} limit ${sql.lit(SAMPLE_SIZE)}) as matches
     join products on products.id = matches.id

@@ -4,8 +4,14 @@ import type { BatteryType, Category } from '@nahar/shared/catalogue/types';
 // prettier-ignore
 const CATEGORY_SPELLINGS: Record<Category, string[]> = {
   panel: ['لوح', 'ألواح', 'لوح شمسي', 'ألواح شمسية', 'خلايا شمسية', 'بنل', 'panels', 'solar panel', 'solar panels'],
-  battery: ['بطارية', 'بطاريات', 'باتري', 'batteries'],
-  inverter: ['إنفرتر', 'إنفيرتر', 'إينفرتر', 'إنفرترات', 'إنفيرترات', 'عاكس', 'عاكسة', 'محول', 'inverters', 'invertor'],
+  battery: [
+    'بطارية', 'بطاريات', 'باتري', 'بطارية شمسية', 'بطاريات شمسية', 'بطارية طاقة شمسية', 'بطاريات طاقة شمسية',
+    'batteries', 'solar battery',
+  ],
+  inverter: [
+    'إنفرتر', 'إنفيرتر', 'إينفرتر', 'إنفرترات', 'إنفيرترات', 'عاكس', 'عاكسة', 'محول', 'إنفرتر شمسي',
+    'إنفرتر طاقة شمسية', 'inverters', 'invertor', 'solar inverter',
+  ],
   controller: [
     'منظم', 'منظمات', 'منظم شحن', 'منظمات شحن', 'كنترولر',
     'controllers', 'charge controller', 'charge controllers', 'regulator',
@@ -22,6 +28,7 @@ const CHEMISTRY_SPELLINGS: Record<BatteryType, string[]> = {
 
 const OTHER_SPELLINGS = {
   solar: ['شمسي', 'شمسية', 'سولار'],
+  energy: ['طاقة'],
   hybrid: ['هجين', 'هايبرد', 'هايبريد'],
   mono: ['مونو'],
   bifacial: ['ثنائي الوجه', 'وجهين', 'بايفيشل'],
