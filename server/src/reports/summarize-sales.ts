@@ -4,7 +4,7 @@ import { getPreviousRange, getSeriesInterval, splitRange } from '@nahar/shared/r
 import type { DayRange, ProductSales, SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { selectDeliveredOrders, selectEndedOrders } from './select-ended-orders';
+import { selectDeliveredLines, selectDeliveredOrders, selectEndedOrders } from './select-ended-orders';
 
 const DEFAULT_TOP_PRODUCT_COUNT = 10;
 
@@ -63,15 +63,11 @@ function listTopProducts(
   range: DayRange,
   limit: number,
 ): Promise<ProductSales[]> {
-  const lines = selectDeliveredOrders(context, storeId, range).select(
-    sql`jsonb_array_elements(items)`.as('item'),
-  );
-  const sales = context.database
-    .selectFrom(lines.as('lines'))
-    .select([
-      sql<string>`(item ->> 'productId')::uuid`.as('productId'),
-      sql<number>`sum((item -> 'qty')::integer)`.as('qty'),
-      sql<number>`sum((item -> 'qty')::integer * (item -> 'unitPriceIqd')::bigint)`.as('goodsIqd'),
+  const sales = selectDeliveredLines(context, storeId, range)
+    .select(({ fn }) => [
+      'productId',
+      fn.sum<number>('qty').as('qty'),
+      fn.sum<number>('goodsIqd').as('goodsIqd'),
     ])
     .groupBy('productId')
     .orderBy('goodsIqd', 'desc')

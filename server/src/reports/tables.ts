@@ -19,5 +19,13 @@ export type ReportRow = Selectable<ReportsTable>;
 declare module '../platform/database/tables' {
   interface Tables {
     reports: ReportsTable;
+    deliveredLines: {
+      orderId: string;
+      storeId: string;
+      productId: string;
+      endedAt: string;
+      goodsIqd: number;
+      qty: number;
+    };
   }
 }
