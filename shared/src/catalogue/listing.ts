@@ -10,7 +10,6 @@ export const PRODUCT_SORTS = [
   'unit_price',
   'rating',
 ] as const;
-export type ProductSort = (typeof PRODUCT_SORTS)[number];
 
 /** Each facet is counted under every filter except its own. Values without products are absent. */
 export interface ProductFacets {
