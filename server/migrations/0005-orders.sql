@@ -28,6 +28,7 @@ create table orders (
 create index orders_by_buyer on orders (buyer_id, id) include (status);
 create index orders_by_store on orders (store_id, id) include (phone, number, status);
 create index orders_by_store_status on orders (store_id, status, id);
+create index orders_by_driver_phone on orders (driver_phone) where driver_phone is not null;
 create index orders_pending on orders (buyer_id) where status = 'pending';
 
 create table checkouts (

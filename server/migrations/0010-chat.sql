@@ -43,6 +43,7 @@ create table messages (
   unique (client_id, conversation_id, side)
 );
 
+create index messages_by_sender on messages (sender_id);
 create index messages_by_photo on messages (photo_url) where photo_url is not null;
 
 -- Official support's replies have no store_id.

@@ -5,7 +5,7 @@ import { inboxRoutes } from './inbox-routes';
 import { installAnswers } from './install-answers';
 import { pushChatMessageJob } from './push-chat-message';
 import { chatSocketEvents } from './socket-events';
-import { eraseConversations, exportConversations } from './user-data';
+import { eraseChatData, exportConversations } from './user-data';
 
 export const chatModule: ServerModule = {
   name: 'chat',
@@ -14,5 +14,5 @@ export const chatModule: ServerModule = {
   jobs: [pushChatMessageJob],
   installContent: installAnswers,
   exportUserData: async (context, user) => ({ conversations: await exportConversations(context, user.id) }),
-  eraseUserData: (context, user) => eraseConversations(context, user.id),
+  eraseUserData: eraseChatData,
 };

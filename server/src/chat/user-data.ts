@@ -1,6 +1,13 @@
 import type { NotNull } from 'kysely';
+import {
+  buildIdentityPattern,
+  buildPhonePattern,
+  matchesPattern,
+  redactColumns,
+} from '../accounts/redact-identity';
 import { deleteChatPhotos } from '../media/delete-unused-photos';
 import type { ServerContext } from '../platform/context';
+import type { UserIdentity } from '../platform/server-module';
 import { selectConversations } from './select-conversations';
 import { selectMessages } from './select-messages';
 
@@ -14,19 +21,52 @@ export async function exportConversations(context: ServerContext, buyerId: strin
   return conversations;
 }
 
-/** Messages that the user wrote for a store or for support belong to that side, hold no name and stay. */
-export async function eraseConversations(context: ServerContext, buyerId: string): Promise<void> {
+/** These stores are closed: the stores module has already refused the deletion otherwise. */
+function selectOwnedStoreIds({ database }: ServerContext, ownerId: string) {
+  return database.selectFrom('stores').select('id').where('ownerId', '=', ownerId);
+}
+
+/** Deletes the user's conversations as a buyer, and the support threads of their closed stores. */
+async function deleteConversations(context: ServerContext, userId: string): Promise<void> {
+  const conversations = context.database.selectFrom('conversations').select('id');
+  const conversationIds = conversations
+    .where('buyerId', '=', userId)
+    .unionAll(
+      conversations.where('buyerId', 'is', null).where('storeId', 'in', selectOwnedStoreIds(context, userId)),
+    );
   const photos = await context.database
     .selectFrom('messages')
-    .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
     .select('photoUrl')
-    .where('buyerId', '=', buyerId)
+    .where('conversationId', 'in', conversationIds)
     .where('photoUrl', 'is not', null)
     .$narrowType<{ photoUrl: NotNull }>()
     .execute();
-  await context.database.deleteFrom('conversations').where('buyerId', '=', buyerId).execute();
+  await context.database.deleteFrom('conversations').where('id', 'in', conversationIds).execute();
   await deleteChatPhotos(
     context,
     photos.map(({ photoUrl }) => photoUrl),
   );
+}
+
+/** Messages that the user wrote for a store or for support belong to that side, and stay without the name or phone. */
+export async function eraseChatData(context: ServerContext, user: UserIdentity): Promise<void> {
+  const { database } = context;
+  const identityPattern = buildIdentityPattern(user);
+  const phonePattern = buildPhonePattern(user.phone);
+  await deleteConversations(context, user.id);
+  await database
+    .updateTable('messages')
+    .set(redactColumns(['text'], identityPattern))
+    .where('senderId', '=', user.id)
+    .where(matchesPattern(['text'], identityPattern))
+    .execute();
+  await database
+    .updateTable('cannedReplies')
+    .set(redactColumns(['answer'], phonePattern))
+    .where(matchesPattern(['answer'], phonePattern))
+    .execute();
+  await database
+    .deleteFrom('cannedReplies')
+    .where('storeId', 'in', selectOwnedStoreIds(context, user.id))
+    .execute();
 }

@@ -26,6 +26,11 @@ export const ordersModule: ServerModule = {
       .where('buyerId', '=', user.id)
       .where('endedAt', 'is', null)
       .execute();
+    await context.database
+      .updateTable('orders')
+      .set({ driverName: null, driverPhone: null })
+      .where('driverPhone', '=', user.phone)
+      .execute();
     await context.database.deleteFrom('checkouts').where('buyerId', '=', user.id).execute();
   },
 };

@@ -6,6 +6,7 @@ import type { SocketEvent } from './realtime/socket-event';
 export interface UserIdentity {
   id: string;
   phone: string;
+  name: string | null;
 }
 
 /** What one domain contributes to the server. */

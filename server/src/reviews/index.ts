@@ -1,3 +1,4 @@
+import { buildIdentityPattern, redactColumns } from '../accounts/redact-identity';
 import type { ServerModule } from '../platform/server-module';
 import { reviewRoutes } from './routes';
 import { selectReviews } from './select-reviews';
@@ -8,13 +9,10 @@ export const reviewsModule: ServerModule = {
   exportUserData: async (context, user) => ({
     reviews: await selectReviews(context).where('buyerId', '=', user.id).orderBy('id').execute(),
   }),
-  /** Public reviews stay, without a name. A hidden review loses its text, which may identify its author. */
+  /** Reviews stay, without the name or phone. A hidden review loses its text, which may identify its author. */
   async eraseUserData({ database }, user) {
-    await database
-      .updateTable('reviews')
-      .set({ text: '' })
-      .where('buyerId', '=', user.id)
-      .where('hiddenReason', 'is not', null)
-      .execute();
+    const reviews = database.updateTable('reviews').where('buyerId', '=', user.id);
+    await reviews.set({ text: '' }).where('hiddenReason', 'is not', null).execute();
+    await reviews.set(redactColumns(['text', 'reply', 'hiddenReason'], buildIdentityPattern(user))).execute();
   },
 };

@@ -1,3 +1,4 @@
+import { buildPhonePattern, matchesPattern, redactColumns } from '../accounts/redact-identity';
 import { emitAccountChanged } from '../accounts/users';
 import { recordAuditEntry } from '../admin/record-audit-entry';
 import type { ServerContext } from '../platform/context';
@@ -5,6 +6,8 @@ import type { UserIdentity } from '../platform/server-module';
 import { assertOwnsNoStore } from './assert-owns-no-store';
 import { listMemberships } from './list-memberships';
 import { STORE_COLUMNS } from './store-rows';
+
+const FREE_TEXT_COLUMNS = ['about', 'policy', 'statusReason'] as const;
 
 export async function exportStoreData(context: ServerContext, user: UserIdentity) {
   const stores = await context.database
@@ -40,5 +43,10 @@ export async function eraseStoreData(context: ServerContext, user: UserIdentity)
     .execute();
   // A store that the user transferred or worked at may still publish their number.
   await stores.set({ contactPhone: null }).where('contactPhone', '=', user.phone).execute();
+  const phonePattern = buildPhonePattern(user.phone);
+  await stores
+    .set(redactColumns(FREE_TEXT_COLUMNS, phonePattern))
+    .where(matchesPattern(FREE_TEXT_COLUMNS, phonePattern))
+    .execute();
   await deleteStaffMemberships(context, user);
 }

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import readExcelFile from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../support/api-client';
+import { createStoreChat, sendMessage } from '../support/chat';
 import { TEST_ADDRESS, uploadPhoto } from '../support/factories';
 import { populateMarket } from '../support/populate-market';
 import { useTestServer } from '../support/use-test-server';
@@ -158,4 +159,68 @@ test('the data export holds what each domain stores about the user', async () =>
   ]) {
     expect(exportedText).toContain(expectedText);
   }
+});
+
+describe('the name and phone of a deleted account', () => {
+  const listTraces = (user) => listTablesContaining(server.database, [user.name, user.phone.slice(4)]);
+
+  async function createReview(buyer, text) {
+    const { order, store, product } = await server.createOrder({ buyer, status: 'delivered' });
+    const review = await buyer.post('/reviews', { orderId: order.id, productId: product.id, stars: 5, text });
+    const readReview = async () => (await server.guest.get(`/reviews?storeId=${store.id}`)).items[0];
+    return { store, review, readReview };
+  }
+
+  test('are erased from the orders that the user delivered as a driver', async () => {
+    const driver = await server.createUser({ name: 'كرار السعدي' });
+    const { order, store } = await server.createOrder({ status: 'confirmed' });
+    await store.owner.post(`/orders/${order.id}/status`, {
+      status: 'shipped',
+      driverName: driver.name,
+      driverPhone: driver.phone,
+    });
+    await driver.delete('/me');
+    expect(await listTraces(driver)).toEqual([]);
+  });
+
+  test('are erased from the store that the user worked at', async () => {
+    const { conversation, store, owner } = await createStoreChat(server);
+    const staff = await server.createStaff(store, ['chat'], { name: 'هدى العبيدي' });
+    await sendMessage(staff, conversation, { text: `معك ${staff.name}، رقمي ${staff.phone}` });
+    await staff.post(`/stores/${store.id}/canned-replies`, { question: 'رقم الصيانة؟', answer: staff.phone });
+    await owner.patch(`/stores/${store.id}`, { about: `للجملة ${staff.phone}` });
+    await staff.delete('/me');
+    expect(await listTraces(staff)).toEqual([]);
+  });
+
+  test('are erased from the support thread and canned replies of the store that the user closed', async () => {
+    const owner = await server.createUser({ name: 'مصطفى الربيعي' });
+    const store = await server.createStore({ owner });
+    const thread = await owner.post('/conversations', { type: 'official', storeId: store.id });
+    await sendMessage(await server.createAdmin(), thread, { text: `أهلاً ${owner.name}` });
+    await owner.post(`/stores/${store.id}/canned-replies`, { question: 'من المالك؟', answer: owner.name });
+    await owner.post(`/stores/${store.id}/close`);
+    await owner.delete('/me');
+    expect(await listTraces(owner)).toEqual([]);
+  });
+
+  test("are erased from a store's reply to the user's review", async () => {
+    const buyer = await server.createUser({ name: 'ليث الجبوري' });
+    const { store, review, readReview } = await createReview(buyer, 'ممتاز');
+    await store.owner.post(`/stores/${store.id}/reviews/${review.id}/reply`, { text: 'شكراً ليث الجبوري' });
+    await buyer.delete('/me');
+    expect(await readReview()).toMatchObject({ text: 'ممتاز', reply: 'شكراً …' });
+  });
+
+  test.each([
+    ['علي', 'أنا علي، السلام عليكم', 'أنا …، السلام عليكم'],
+    ['Ali (Basra)', 'by ALI (Basra).', 'by ….'],
+    ['علي', 'رقمي ٠٧٨١ ٥٥٥ ١٢٣٤', 'رقمي …'],
+    ['علي', '+964 781-555-1234 أو 07815551235', '… أو 07815551235'],
+  ])('are redacted for "%s": "%s" becomes "%s"', async (name, text, expectedText) => {
+    const buyer = await server.createUser({ name, phone: '+9647815551234' });
+    const { readReview } = await createReview(buyer, text);
+    await buyer.delete('/me');
+    expect((await readReview()).text).toBe(expectedText);
+  });
 });

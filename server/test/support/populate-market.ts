@@ -1,22 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
+import { sendMessage } from './chat';
 import { TEST_ADDRESS, uploadPhoto } from './factories';
-
-async function sendMessages(user, conversation, contents) {
-  const socket = await user.connectSocket();
-  const messages = [];
-  for (const content of contents) {
-    const { message, error } = await socket.emitWithAck('message:send', {
-      conversationId: conversation.id,
-      clientId: randomUUID(),
-      ...content,
-    });
-    if (error) throw new Error(`message:send failed: ${JSON.stringify(error)}`);
-    messages.push(message);
-  }
-  socket.close();
-  return messages;
-}
 
 /** Creates one of every entity through the API, around one store and one buyer. */
 export async function populateMarket(server, buyerFields = {}) {
@@ -51,15 +35,12 @@ export async function populateMarket(server, buyerFields = {}) {
 
   const conversation = await buyer.post('/conversations', { type: 'store', storeId: store.id });
   const chatPhotoUrl = await uploadPhoto(buyer, 'chat');
-  const [message] = await sendMessages(buyer, conversation, [
-    { text: `أنا ${buyer.name}، رقمي ${buyer.phone}` },
-    { photoUrl: chatPhotoUrl },
-    { orderId: pendingOrder.id },
-  ]);
-  await sendMessages(store.owner, conversation, [{ text: `أهلاً ${buyer.name}` }]);
-  await sendMessages(buyer, await buyer.post('/conversations', { type: 'official' }), [
-    { text: TEST_ADDRESS.details },
-  ]);
+  const message = await sendMessage(buyer, conversation, { text: `أنا ${buyer.name}، رقمي ${buyer.phone}` });
+  await sendMessage(buyer, conversation, { photoUrl: chatPhotoUrl });
+  await sendMessage(buyer, conversation, { orderId: pendingOrder.id });
+  await sendMessage(store.owner, conversation, { text: `أهلاً ${buyer.name}` });
+  const supportThread = await buyer.post('/conversations', { type: 'official' });
+  await sendMessage(buyer, supportThread, { text: TEST_ADDRESS.details });
   const cannedReply = await store.owner.post(`${storePath}/canned-replies`, {
     question: 'ما مدة الضمان؟',
     answer: '12 سنة',
