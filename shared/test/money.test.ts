@@ -17,6 +17,7 @@ test.each([
   '150 ألف',
   '١٥٠ الف دينار',
   '0.15 مليون',
+  '۰٫۱۵ ملیون دینار',
   '\u200f150000\u200e',
 ])('the price "%s" is 150,000 dinars', (text) => {
   expect(priceField.validateSync(text)).toBe(150_000);
@@ -27,6 +28,8 @@ test.each([
   ['150.5', 'fractional_dinars'],
   ['$1500', 'not_number'],
   ['15,00,00', 'not_number'],
+  ['1250,000', 'not_number'],
+  ['1250.000', 'not_number'],
   ['1e5', 'not_number'],
   ['ألف', 'not_number'],
   [249, 'min:250'],
