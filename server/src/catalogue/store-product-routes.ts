@@ -1,9 +1,11 @@
 import { storeProductsQuerySchema, suggestionsQuerySchema } from '@nahar/shared/catalogue/listing-schemas';
 import { createProductSchema, updateProductSchema } from '@nahar/shared/catalogue/product-schemas';
+import { readIdempotencyKey } from '../platform/http/idempotency-key';
 import { defineRoute } from '../platform/http/route';
 import { requireStore } from '../stores/access';
 import { createProduct } from './create-product';
 import { editProduct } from './edit-product';
+import { saveProductOnce } from './save-product-once';
 import { getStoreProduct, listStoreProducts } from './store-products';
 import { suggestModels } from './suggest-models';
 
@@ -21,10 +23,13 @@ export const storeProductRoutes = [
   defineRoute({
     method: 'POST',
     path: '/stores/:storeId/products',
-    summary: 'Add a product',
+    summary: 'Add a product; takes an optional Idempotency-Key header',
     access: requireProductsPermission,
     body: createProductSchema,
-    handle: (context, { actor, params, body }) => createProduct(context, actor.id, params.storeId, body),
+    handle: (context, { actor, params, body, request }) =>
+      saveProductOnce(context, readIdempotencyKey(request), { ...params, body }, (transaction) =>
+        createProduct(transaction, actor.id, params.storeId, body),
+      ),
   }),
   defineRoute({
     method: 'GET',
@@ -46,9 +51,12 @@ export const storeProductRoutes = [
   defineRoute({
     method: 'PATCH',
     path: '/stores/:storeId/products/:productId',
-    summary: 'Edit, archive or restock a product',
+    summary: 'Edit, archive or restock a product; takes an optional Idempotency-Key header',
     access: requireProductsPermission,
     body: updateProductSchema,
-    handle: (context, { actor, params, body }) => editProduct(context, actor.id, params, body),
+    handle: (context, { actor, params, body, request }) =>
+      saveProductOnce(context, readIdempotencyKey(request), { ...params, body }, (transaction) =>
+        editProduct(transaction, actor.id, params, body),
+      ),
   }),
 ];

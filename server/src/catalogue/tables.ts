@@ -1,6 +1,7 @@
 import type { BatteryType, Category, ProductSpecs, SaleUnit } from '@nahar/shared/catalogue/types';
 import type { Generated } from 'kysely';
 import type { StockChange } from './change-stock';
+import type { ProductSaveRequest } from './save-product-once';
 
 declare module '../platform/database/tables' {
   interface Tables {
@@ -48,6 +49,13 @@ declare module '../platform/database/tables' {
       unitPrice: number | null;
       itemKey: string | null;
       searchVector: string;
+    };
+    productSaves: {
+      storeId: string;
+      idempotencyKey: string;
+      request: ProductSaveRequest;
+      productId: string;
+      createdAt: Generated<string>;
     };
     searchWords: { word: string; spelling: string };
     stockLedger: {

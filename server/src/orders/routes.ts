@@ -5,11 +5,11 @@ import {
   quoteSchema,
   storeOrdersQuerySchema,
 } from '@nahar/shared/orders/schemas';
-import { createTextField } from '@nahar/shared/validation/fields';
 import { object } from '@nahar/shared/validation/yup';
 import { requireUser } from '../accounts/access';
+import { createFieldError } from '../platform/api-error';
+import { idempotencyKeyField, readIdempotencyKey } from '../platform/http/idempotency-key';
 import { allowAnyone, defineRoute } from '../platform/http/route';
-import { validateInput } from '../platform/validate-input';
 import { requireStore } from '../stores/access';
 import { listCheckoutOrders } from './checkouts';
 import { getOrder } from './get-order';
@@ -17,9 +17,6 @@ import { listBuyerOrders, listStoreOrders } from './list-orders';
 import { moveOrder } from './move-order';
 import { placeOrders } from './place-orders';
 import { quoteItems } from './quote-items';
-
-const idempotencyKeyField = createTextField(255).required();
-const checkoutHeadersSchema = object({ idempotencyKey: idempotencyKeyField });
 
 export const orderRoutes = [
   defineRoute({
@@ -37,9 +34,8 @@ export const orderRoutes = [
     access: requireUser,
     body: placeOrdersSchema,
     async handle(context, { actor, body, request }) {
-      const { idempotencyKey } = validateInput(checkoutHeadersSchema, {
-        idempotencyKey: request.headers['idempotency-key'],
-      });
+      const idempotencyKey = readIdempotencyKey(request);
+      if (!idempotencyKey) throw createFieldError('idempotencyKey', 'required');
       return { orders: await placeOrders(context, actor, idempotencyKey, body) };
     },
   }),
@@ -56,7 +52,7 @@ export const orderRoutes = [
     path: '/orders/checkout',
     summary: 'List the orders placed under an idempotency key, without placing any',
     access: requireUser,
-    query: object({ key: idempotencyKeyField }),
+    query: object({ key: idempotencyKeyField.required() }),
     handle: async (context, { actor, query }) => ({
       orders: await listCheckoutOrders(context, actor.id, query.key),
     }),
