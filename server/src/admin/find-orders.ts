@@ -8,7 +8,6 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectOrders, toOrder } from '../orders/select-orders';
 import type { ServerContext } from '../platform/context';
 import { selectPage } from '../platform/database/pagination';
-import { selectQueuePage } from './select-queue-page';
 
 export const IS_ORDER_OVERDUE = sql<boolean>`(
   orders.ended_at is null and orders.created_at < now() - make_interval(days => case orders.status
@@ -28,6 +27,6 @@ export async function listAdminOrders(context: ServerContext, query: AdminSearch
   const orders = selectOrders(context);
   const page = query.q
     ? await selectPage(orders.where(createSearchCondition(query.q)), 'orders.id', query)
-    : await selectQueuePage(orders.where(IS_ORDER_OVERDUE), 'orders.id', query);
+    : await selectPage(orders.where(IS_ORDER_OVERDUE), 'orders.id', query, 'asc');
   return { ...page, items: page.items.map(toOrder) };
 }

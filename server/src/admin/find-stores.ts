@@ -9,7 +9,6 @@ import { equalsAny } from '../platform/database/expressions';
 import { selectPage } from '../platform/database/pagination';
 import { findStoreIdsByName } from '../stores/find-store-ids-by-name';
 import { STORE_COLUMNS } from '../stores/store-rows';
-import { selectQueuePage } from './select-queue-page';
 
 function selectAdminStores({ database }: ServerContext) {
   return database
@@ -30,7 +29,7 @@ export async function listAdminStores(
   if (phone) stores = stores.where(sql<boolean>`${phone} in (users.phone, stores.contact_phone)`);
   else if (q) stores = stores.where(equalsAny('stores.id', await findStoreIdsByName(context, q)));
   return status === 'pending'
-    ? selectQueuePage(stores, 'stores.id', query)
+    ? selectPage(stores, 'stores.id', query, 'asc')
     : selectPage(stores, 'stores.id', query);
 }
 

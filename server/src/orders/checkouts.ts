@@ -2,9 +2,8 @@ import type { Order } from '@nahar/shared/orders/types';
 import { sql } from 'kysely';
 import { lockUser } from '../accounts/users';
 import type { ServerContext } from '../platform/context';
-import { equalsAny } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
-import { selectOrders, toOrder } from './select-orders';
+import { readOrders } from './select-orders';
 
 interface Checkout {
   requestHash: string;
@@ -43,14 +42,6 @@ export async function recordCheckout(
     .insertInto('checkouts')
     .values({ buyerId, idempotencyKey, ...checkout })
     .execute();
-}
-
-export async function readOrders(context: ServerContext, orderIds: string[]): Promise<Order[]> {
-  const rows = await selectOrders(context)
-    .where(equalsAny('orders.id', orderIds))
-    .orderBy('orders.id')
-    .execute();
-  return rows.map(toOrder);
 }
 
 /** Lists the orders placed under an idempotency key, after waiting for a checkout that is still running. */

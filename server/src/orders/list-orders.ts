@@ -7,7 +7,7 @@ import { normalizeDigits } from '@nahar/shared/text/digits';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import { selectPage } from '../platform/database/pagination';
-import { addStaffNames, selectOrders, toOrder } from './select-orders';
+import { addStaffNames, readOrders } from './select-orders';
 
 const MAX_ORDER_NUMBER_LENGTH = 15;
 
@@ -61,17 +61,22 @@ async function countByStatus(
 
 async function listOrders(context: ServerContext, query: OrderListQuery): Promise<OrderPage> {
   const scope = createScopeCondition(query);
-  let orders = selectOrders(context).where(scope);
+  // Selecting only ids keeps a search through all of a store's orders an index-only scan.
+  let orderIds = context.database.selectFrom('orders').select('id').where(scope);
   // Literals let the planner see that open orders are rare and choose the status index for them.
   if (query.status)
-    orders = orders.where(
+    orderIds = orderIds.where(
       'orders.status',
       'in',
       listMatchingStatuses(query.status).map((status) => sql.lit(status)),
     );
-  const page = await selectPage(orders, 'orders.id', query);
+  const page = await selectPage(orderIds, 'id', query);
+  const orders = await readOrders(
+    context,
+    page.items.map(({ id }) => id),
+  );
   return {
-    items: page.items.map(toOrder),
+    items: orders.reverse(),
     nextCursor: page.nextCursor,
     counts: query.cursor ? undefined : await countByStatus(context, scope),
   };

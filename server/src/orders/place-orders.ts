@@ -8,10 +8,12 @@ import { ApiError, createRateLimitError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { toJsonb } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
+import { createKeyReusedError } from '../platform/http/idempotency-key';
 import { announceOrderStatus } from './announce-order-status';
 import { assertOrderable } from './assert-orderable';
+import { readCheckoutState, recordCheckout } from './checkouts';
 import { quoteItems } from './quote-items';
-import { readCheckoutState, readOrders, recordCheckout } from './checkouts';
+import { readOrders } from './select-orders';
 
 function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrdersInput): string {
   const lines = items.map(({ productId, qty }) => `${productId}:${qty}`).sort();
@@ -72,8 +74,7 @@ export function placeOrders(
     );
     if (previousCheckout?.requestHash === requestHash)
       return readOrders(transaction, previousCheckout.orderIds);
-    if (previousCheckout)
-      throw new ApiError('key_reused', 'The Idempotency-Key was used with a different body');
+    if (previousCheckout) throw createKeyReusedError();
     if (orderingBlocked)
       throw new ApiError('ordering_blocked', 'An admin has blocked this account from ordering');
 

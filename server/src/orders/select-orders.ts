@@ -35,6 +35,15 @@ export function toOrder(row: InferResult<ReturnType<typeof selectOrders>>[number
   };
 }
 
+/** Returns the orders oldest first. */
+export async function readOrders(context: ServerContext, orderIds: string[]): Promise<Order[]> {
+  const rows = await selectOrders(context)
+    .where(equalsAny('orders.id', orderIds))
+    .orderBy('orders.id')
+    .execute();
+  return rows.map(toOrder);
+}
+
 /** Names the staff member behind each of the store's steps, for the store's and the admins' view. */
 export async function addStaffNames({ database }: ServerContext, orders: Order[]): Promise<Order[]> {
   const staffIds = orders.flatMap((order) =>

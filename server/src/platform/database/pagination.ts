@@ -8,15 +8,16 @@ export function toPage<Row>(rows: Row[], limit: number, getCursor: (row: Row) =>
   return { items, nextCursor: rows.length > limit && lastItem ? getCursor(lastItem) : null };
 }
 
-/** Executes a query as one page, newest first. `idColumn` is the time-ordered column selected as `id`. */
+/** Executes a query as one page, newest first by default. `idColumn` is the time-ordered column selected as `id`. */
 export async function selectPage<Schema, Table extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   idColumn: string,
   { cursor, limit }: PageQuery,
+  direction: 'asc' | 'desc' = 'desc',
 ): Promise<Page<Row>> {
-  const remaining = cursor ? query.where(sql.ref(idColumn), '<', cursor) : query;
+  const remaining = cursor ? query.where(sql.ref(idColumn), direction === 'desc' ? '<' : '>', cursor) : query;
   const rows = await remaining
-    .orderBy(sql.ref(idColumn), 'desc')
+    .orderBy(sql.ref(idColumn), direction)
     .limit(limit + 1)
     .execute();
   return toPage(rows as Row[], limit, (row) => row.id);
