@@ -1,5 +1,6 @@
 import { getTextDirection } from '@nahar/shared/text/bidi';
 import { FONT_SIZE, LINE_HEIGHT_RATIO } from '@nahar/shared/tokens/metrics';
+import { createContext, useContext } from 'react';
 import {
   Platform,
   Text as NativeText,
@@ -7,6 +8,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { useDirection, useTheme, type Theme, type Tone } from '../../theme';
+import { applyWritingDirection } from './applyWritingDirection';
 import { isolateLtrRuns } from './isolateLtrRuns';
 
 type Weight = keyof Theme['fonts'];
@@ -38,6 +40,8 @@ export interface TextProps extends NativeTextProps {
   strikethrough?: boolean;
 }
 
+const IsNestedContext = createContext(false);
+
 /** iOS and Android mirror `textAlign` in a right-to-left layout; a browser does not. */
 function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
   if (align === 'center') return align;
@@ -63,21 +67,29 @@ export function Text({
   const { fontSize, weight: defaultWeight } = VARIANTS[variant];
   const typedText = userText && typeof children === 'string' ? children : '';
   const writingDirection = ltr ? 'ltr' : (getTextDirection(typedText) ?? direction);
+  // Android gives a whole line the height of its last span, which would clip larger text before that span.
+  const inheritsLineHeight = useContext(IsNestedContext) && Platform.OS !== 'web';
 
   const textStyle: TextStyle = {
     color: colors[tone],
     fontFamily: fonts[weight ?? defaultWeight],
     fontSize,
-    lineHeight: fontSize * LINE_HEIGHT_RATIO,
+    lineHeight: inheritsLineHeight ? undefined : fontSize * LINE_HEIGHT_RATIO,
     textAlign: getTextAlign(align, isRtl),
     writingDirection,
     textDecorationLine: strikethrough ? 'line-through' : undefined,
     ...(flex ? { flex: 1 } : { flexShrink: 1 }),
   };
 
+  function renderContent() {
+    if (typeof children !== 'string') return <IsNestedContext value>{children}</IsNestedContext>;
+    if (typedText && writingDirection === 'rtl') return isolateLtrRuns(typedText);
+    return applyWritingDirection(children, writingDirection);
+  }
+
   return (
     <NativeText maxFontSizeMultiplier={2} {...textProps} style={[textStyle, style]}>
-      {typedText && writingDirection === 'rtl' ? isolateLtrRuns(typedText) : children}
+      {renderContent()}
     </NativeText>
   );
 }
