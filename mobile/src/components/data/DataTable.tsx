@@ -100,6 +100,8 @@ export function DataTable<Item>(props: DataTableProps<Item>) {
           renderItem={({ item, index }) => renderRow(item, index)}
           onEndReached={onEndReached}
           initialNumToRender={20}
+          // On Android, clipping a row blurs its input and closes its dialog.
+          removeClippedSubviews={false}
           keyboardShouldPersistTaps="handled"
         />
       ) : (

@@ -3,7 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useErrorMessage } from '../../i18n';
 import { useTheme } from '../../theme';
+import { useKeyboardHeight } from '../layout/keyboard';
 import { ToastCard, type ToastOptions } from './ToastCard';
+import { useIsTopmostHost } from './useIsTopmostHost';
 
 const TOAST_DURATION_MS = 4000;
 const INTERACTIVE_TOAST_DURATION_MS = 6000;
@@ -30,10 +32,6 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
-function restoreActiveToast(): void {
-  if (activeToast) showToast(activeToast);
-}
-
 export function useErrorToast(): (error: unknown) => void {
   const getErrorMessage = useErrorMessage();
   return useCallback(
@@ -46,13 +44,27 @@ export function useErrorToast(): (error: unknown) => void {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { spacing } = useTheme();
-  useEffect(() => restoreActiveToast, []);
+  // The library's own `avoidKeyboard` works on iOS only.
+  const keyboardHeight = useKeyboardHeight();
+  const isTopmost = useIsTopmostHost();
+
+  // A new modal dismisses the toast that it covers.
+  useEffect(() => {
+    activeToast = null;
+  }, []);
+
+  useEffect(() => {
+    if (isTopmost && activeToast) showToast(activeToast);
+  }, [isTopmost]);
+
+  // The library sends a toast to the instance that rendered last, even if a modal covers it.
+  if (!isTopmost) return null;
   return (
     <Toast
       type="card"
       config={TOAST_CONFIG}
       topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
     />
   );
 }

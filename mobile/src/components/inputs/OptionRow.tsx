@@ -29,7 +29,7 @@ export function OptionRow({
       label={hideLabel ? label : undefined}
       aria-checked={checked}
       {...pressableProps}
-      style={styles.row}
+      style={[styles.row, Boolean(trailing) && styles.spread, hideLabel && styles.centered]}
     >
       {leading}
       {!hideLabel && (
@@ -51,12 +51,14 @@ const useStyles = createStyles(({ spacing, sizes, radius }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     borderRadius: radius.sm,
     outlineOffset: 1,
   },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  // Under Yoga, `flexGrow` on the text would widen a content-sized row to all the available width.
+  spread: { justifyContent: 'space-between' },
+  centered: { justifyContent: 'center' },
+  text: { flexShrink: 1, paddingVertical: spacing.xs },
 }));

@@ -1,5 +1,5 @@
 import { lazy, Suspense, useId, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useComponentText } from '../../i18n/components';
 import { createStyles } from '../../theme';
 import { Pressable } from '../buttons/Pressable';
@@ -11,7 +11,7 @@ import type { ChoiceProps } from '../types';
 import { Field, type FieldProps } from './Field';
 import { InputFrame } from './InputFrame';
 
-// The dropdown library imports all of lodash, so it loads when a list first opens.
+// The browser's dropdown library imports all of lodash, so it loads when a list first opens.
 const SelectMenu = lazy(() => import('./SelectMenu'));
 
 /** A field below this fraction of the window's height opens its list upwards. */
@@ -36,7 +36,6 @@ export function Select<Value>(props: SelectProps<Value>) {
   const isOpen = menuPosition !== null;
 
   function openMenu() {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
     triggerRef.current?.measureInWindow((_x, y) => {
       setMenuPosition(y > windowHeight * OPEN_UPWARDS_THRESHOLD ? 'top' : 'bottom');
     });

@@ -1,11 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { Fragment, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Header';
-import { KeyboardSafeView, KeyboardScrollView } from './keyboard';
+import { KeyboardSafeView, KeyboardScrollView, KeyboardStickyFooter } from './keyboard';
 import { PullToRefresh } from './PullToRefresh';
 import { useBottomInset } from './useBottomInset';
 
@@ -38,11 +38,14 @@ export function Screen({
   const bottomInset = useBottomInset();
   const columnStyle = [styles.column, styles[width]];
   const contentStyle = [columnStyle, padded && styles.padded, !footer && { marginBottom: bottomInset }];
+  // A scroll view makes room for the keyboard by itself; any other content shrinks with the page.
+  const Page = scroll ? View : KeyboardSafeView;
+  const FooterContainer = scroll ? KeyboardStickyFooter : Fragment;
 
   return (
-    <View style={[styles.page, { paddingHorizontal: Math.max(insets.left, insets.right) }]}>
+    <Page style={[styles.page, { paddingHorizontal: Math.max(insets.left, insets.right) }]}>
       {header === undefined ? <Header {...headerProps} /> : header}
-      <KeyboardSafeView role="main" style={styles.fill}>
+      <View role="main" style={styles.fill}>
         <OfflineBanner />
         {scroll ? (
           <KeyboardScrollView
@@ -55,9 +58,13 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <Footer contentStyle={columnStyle}>{footer}</Footer> : null}
-      </KeyboardSafeView>
-    </View>
+        {footer ? (
+          <FooterContainer>
+            <Footer contentStyle={columnStyle}>{footer}</Footer>
+          </FooterContainer>
+        ) : null}
+      </View>
+    </Page>
   );
 }
 

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n';
 import { createStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
-import { ToastHost } from '../feedback/toasts';
-import { KeyboardSafeView, KeyboardScrollView } from '../layout/keyboard';
+import { dismissKeyboard, KeyboardSafeView } from '../layout/keyboard';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
+import { DialogScrollView } from './DialogScrollView';
 import { ModalRoot } from './ModalRoot';
 
 interface DialogProps {
@@ -28,15 +28,21 @@ export function Dialog({ visible, title, onClose, footer, scroll = true, childre
   const isWide = useIsWide();
   if (!visible) return null;
 
+  /** An iPhone's number pad has no key that closes it, so a press outside must not discard the input. */
+  function handleBackdropPress() {
+    if (!dismissKeyboard()) onClose();
+  }
+
   return (
     <ModalRoot label={title} onClose={onClose}>
       <View
+        testID="dialog-backdrop"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={handleBackdropPress}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardSafeView
-        style={[styles.viewport, isWide && styles.wideViewport, { marginTop: insets.top + spacing.xxl }]}
+        style={[styles.viewport, isWide && styles.wideViewport, { paddingTop: insets.top + spacing.xxl }]}
       >
         <View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }]}>
           <Row style={styles.titleRow}>
@@ -46,9 +52,9 @@ export function Dialog({ visible, title, onClose, footer, scroll = true, childre
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
           {scroll ? (
-            <KeyboardScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+            <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
               {children}
-            </KeyboardScrollView>
+            </DialogScrollView>
           ) : (
             <View style={[styles.shrink, styles.content]}>{children}</View>
           )}
@@ -59,7 +65,6 @@ export function Dialog({ visible, title, onClose, footer, scroll = true, childre
           ) : null}
         </View>
       </KeyboardSafeView>
-      <ToastHost />
     </ModalRoot>
   );
 }

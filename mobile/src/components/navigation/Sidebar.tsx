@@ -53,12 +53,16 @@ export function Sidebar({ items, subtitle, header, footerItems = [] }: SidebarPr
   const t = useComponentText();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A large phone in landscape is a wide screen with a camera cut-out on one side.
+  const sideInset = Math.max(insets.left, insets.right);
+  const safeAreaStyle = {
+    width: useTheme().sizes.sidebar + sideInset,
+    paddingStart: sideInset,
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+  };
   return (
-    <View
-      role="navigation"
-      aria-label={t('navigation')}
-      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-    >
+    <View role="navigation" aria-label={t('navigation')} style={[styles.sidebar, safeAreaStyle]}>
       <ScrollView contentContainerStyle={styles.content}>
         <Row style={styles.brand}>
           <Logo />
@@ -90,7 +94,6 @@ export function Sidebar({ items, subtitle, header, footerItems = [] }: SidebarPr
 
 const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   sidebar: {
-    width: sizes.sidebar,
     borderEndWidth: sizes.hairline,
     borderEndColor: colors.divider,
     backgroundColor: colors.panel,

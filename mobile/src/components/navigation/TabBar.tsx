@@ -44,10 +44,12 @@ function Tab({ item }: { item: NavigationItem }) {
 export function TabBar({ items }: { items: readonly NavigationItem[] }) {
   const t = useComponentText();
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useTheme().spacing.sm);
+  const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(insets.left, insets.right);
+  const paddingBottom = Math.max(insets.bottom, useTheme().spacing.sm);
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.container}>
-      <View role="tablist" style={[styles.bar, { paddingBottom }]}>
+      <View role="tablist" style={[styles.bar, { paddingBottom, marginHorizontal }]}>
         {items.map((item) => (
           <Tab key={item.key} item={item} />
         ))}

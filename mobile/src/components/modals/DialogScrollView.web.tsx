@@ -1,0 +1,1 @@
+export { KeyboardScrollView as DialogScrollView } from '../layout/keyboard';
