@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { findAxeViolations, waitForText } from './support/page-checks';
 import { useBrowser } from './support/use-browser';
 
@@ -20,6 +20,13 @@ function clickButton(page, name) {
 
 function getField(page, name) {
   return page.getByRole('textbox', { name, exact: true });
+}
+
+async function fillPanelForm(page, title) {
+  await getField(page, 'Title').fill(title);
+  await getField(page, 'Power').fill('585');
+  await getField(page, 'Price').fill('150000');
+  await getField(page, 'Stock').fill('40');
 }
 
 async function chooseFiles(page, buttonName, files) {
@@ -109,6 +116,17 @@ test("another store's model fills the form", async () => {
   expect(await listProducts(store)).toMatchObject([model]);
 });
 
+test('the form adds a second product after "Save and add another"', async () => {
+  const store = await server.createStore();
+  const page = await openProductsPage(store, '/form');
+  for (const title of ['First panel', 'Second panel']) {
+    await fillPanelForm(page, title);
+    await clickButton(page, 'Save and add another');
+    await expect.poll(() => getField(page, 'Title').inputValue()).toBe('');
+  }
+  expect(await listProducts(store)).toMatchObject([{ title: 'Second panel' }, { title: 'First panel' }]);
+});
+
 test('leaving with unsaved changes asks first', async () => {
   const page = await openProductsPage(await server.createStore(), '/form');
   await getField(page, 'Title').fill('Unsaved panel');
@@ -142,6 +160,44 @@ test('stock edited in the table changes by the difference', async () => {
   await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'Edit Stock 12, Panel' }).waitFor();
   expect(await server.getStock(product)).toBe(12);
+});
+
+describe('saving again after a lost response', () => {
+  /** Presses Save, and drops the response after the server has applied the request. */
+  async function saveWithoutResponse(page) {
+    let isDropped = false;
+    await page.route(/\/api\/stores\/.*\/products/, async (route) => {
+      if (isDropped || route.request().method() === 'GET') return route.fallback();
+      isDropped = true;
+      await route.fetch();
+      await route.abort();
+    });
+    await Promise.all([page.waitForEvent('requestfailed'), clickButton(page, 'Save')]);
+  }
+
+  test('adds one product, with the corrections made in between', async () => {
+    const store = await server.createStore();
+    const page = await openProductsPage(store, '/form');
+    await fillPanelForm(page, 'Draft title');
+    await saveWithoutResponse(page);
+    await getField(page, 'Title').fill('Corrected panel');
+    await getField(page, 'Stock').fill('45');
+    await clickButton(page, 'Save');
+    await page.getByRole('link', { name: 'Corrected panel' }).waitFor();
+    expect(await listProducts(store)).toMatchObject([{ title: 'Corrected panel', stock: 45 }]);
+  });
+
+  test('changes the stock once', async () => {
+    const store = await server.createStore();
+    const product = await server.createProduct(store, { title: 'Panel', stock: 10 });
+    const page = await openProductsPage(store);
+    await clickButton(page, 'Edit Stock 10, Panel');
+    await getField(page, 'Stock').fill('15');
+    await saveWithoutResponse(page);
+    await clickButton(page, 'Save');
+    await getField(page, 'Stock').waitFor({ state: 'detached' });
+    expect(await server.getStock(product)).toBe(15);
+  });
 });
 
 test('an implausible price is saved only after a question', async () => {

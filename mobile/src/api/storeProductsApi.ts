@@ -43,12 +43,28 @@ const storeProductsApi = baseApi.enhanceEndpoints({ addTagTypes: CHANGED_TAGS })
     listModelSuggestions: build.query<{ items: ModelSuggestion[] }, StoreProductFilters>({
       query: ({ storeId, ...params }) => ({ url: `/stores/${storeId}/products/model-suggestions`, params }),
     }),
-    createProduct: build.mutation<StoreProduct, { storeId: string; input: CreateProductInput }>({
-      query: ({ storeId, input }) => ({ url: `/stores/${storeId}/products`, method: 'POST', data: input }),
+    createProduct: build.mutation<
+      StoreProduct,
+      { storeId: string; input: CreateProductInput; idempotencyKey: string }
+    >({
+      query: ({ storeId, input, idempotencyKey }) => ({
+        url: `/stores/${storeId}/products`,
+        method: 'POST',
+        headers: { 'Idempotency-Key': idempotencyKey },
+        data: input,
+      }),
       invalidatesTags: CHANGED_TAGS,
     }),
-    updateProduct: build.mutation<StoreProduct, ProductKey & { changes: UpdateProductInput }>({
-      query: ({ changes, ...key }) => ({ url: getProductUrl(key), method: 'PATCH', data: changes }),
+    updateProduct: build.mutation<
+      StoreProduct,
+      ProductKey & { changes: UpdateProductInput; idempotencyKey?: string }
+    >({
+      query: ({ changes, idempotencyKey, ...key }) => ({
+        url: getProductUrl(key),
+        method: 'PATCH',
+        headers: { 'Idempotency-Key': idempotencyKey },
+        data: changes,
+      }),
       invalidatesTags: ['StoreProductList'],
       // The saved row shows at once, without waiting for every loaded page to be fetched again.
       async onQueryStarted({ storeId, productId }, { queryFulfilled, dispatch, getState }) {

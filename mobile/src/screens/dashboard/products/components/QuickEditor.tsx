@@ -3,16 +3,16 @@ import type { StoreProduct } from '@nahar/shared/catalogue/types';
 import { parseIqd } from '@nahar/shared/money/iqd';
 import { Formik, type FormikHelpers } from 'formik';
 import { useState } from 'react';
-import { useUpdateProductMutation } from '../../../../api/storeProductsApi';
 import { Dialog, IconButton, Row, Stack, Text } from '../../../../components';
 import { FormSubmitButton, FormTextField } from '../../../../components/forms';
 import { useCommonText } from '../../../../i18n';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useIsWide } from '../../../../theme';
+import { toFormValues, toProductInput } from '../form/productFormValues';
 import { useFieldLabel } from '../hooks/useFieldLabel';
 import { usePriceConfirmation } from '../hooks/usePriceConfirmation';
 import { usePriceHint } from '../hooks/usePriceHint';
-import { useSaveErrorHandler } from '../hooks/useSaveErrorHandler';
+import { useSaveProduct } from '../hooks/useSaveProduct';
 
 export type QuickField = 'priceIqd' | 'offerPriceIqd' | 'stock';
 type QuickValues = Partial<Record<QuickField, string>>;
@@ -30,11 +30,10 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
   const label = useFieldLabel()(field);
   const getPriceHint = usePriceHint();
   const isWide = useIsWide();
-  const handleSaveError = useSaveErrorHandler();
-  const [updateProduct] = useUpdateProductMutation();
   const { confirmPrice, priceDialog } = usePriceConfirmation();
   // The list keeps refreshing, but the stock difference is taken from the number that the user saw.
   const [initialProduct] = useState(product);
+  const saveProduct = useSaveProduct(product.storeId, initialProduct);
   const schema = createProductSchema.pick([field]);
 
   function getHint(text = ''): string | undefined {
@@ -44,14 +43,10 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
   }
 
   async function saveValue(values: QuickValues, form: FormikHelpers<QuickValues>) {
-    const value = schema.cast(values)[field] ?? null;
-    if (value === initialProduct[field]) return onClose();
-    if (field !== 'stock' && !(await confirmPrice({ ...product, [field]: value }))) return;
-    const changes =
-      field === 'stock' ? { stockDelta: Number(value) - initialProduct.stock } : { [field]: value };
-    const { error } = await updateProduct({ storeId: product.storeId, productId: product.id, changes });
-    if (error) handleSaveError(error, form, initialProduct.stock);
-    else onClose();
+    const input = toProductInput({ ...toFormValues(initialProduct), ...values });
+    const isPriceNew = field !== 'stock' && input[field] !== initialProduct[field];
+    if (isPriceNew && !(await confirmPrice(input))) return;
+    if (await saveProduct(input, form)) onClose();
   }
 
   return (
