@@ -15,6 +15,7 @@ create table kit_parts (
   category text not null,
   battery_type text
 ) with (fillfactor = 85);
+create index kit_parts_by_store on kit_parts (store_id);
 
 -- Three-phase inverters are left out: the planner's load is single-phase, and one phase carries a third of the rating.
 create function is_kit_part(category text, specs jsonb) returns boolean

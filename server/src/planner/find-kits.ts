@@ -1,23 +1,42 @@
-import type { Governorate } from '@nahar/shared/geography/governorates';
 import type { Kit, KitSearchResult } from '@nahar/shared/planner/kit';
 import type { KitQuery } from '@nahar/shared/planner/kit-query-schema';
+import { sql, type RawBuilder } from 'kysely';
 import { listProductsByIds } from '../catalogue/get-products';
 import type { ServerContext } from '../platform/context';
 import { calculateDeliveredPrice, combineCandidates, type Combination } from './combine-candidates';
-import { listCandidates } from './list-candidates';
+import { listCandidates, type Candidate } from './list-candidates';
+import { selectBatteries, selectInverters, selectPanels, type PartRow } from './select-parts';
 
-/** Returns null when a product was unlisted after the candidates were read. */
+/** Finds the product behind a candidate: the row of `parts` with the same values in every column. */
+async function findPart<Row extends PartRow>(
+  { database }: ServerContext,
+  parts: RawBuilder<Row>,
+  { deliveryFeeIqd, ...columns }: Candidate,
+): Promise<Row | undefined> {
+  const conditions = Object.entries(columns).map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
+  const { rows } = await sql<Row>`
+    select * from (${parts}) as parts where ${sql.join(conditions, sql` and `)} order by product_id limit 1
+  `.execute(database);
+  return rows[0];
+}
+
+/** Returns null when a product was sold out, repriced or unlisted after the candidates were read. */
 async function buildKit(
   context: ServerContext,
   combination: Combination,
-  governorate: Governorate,
+  query: KitQuery,
 ): Promise<Kit | null> {
-  const { panel, battery, inverter } = combination;
+  const [panel, battery, inverter] = await Promise.all([
+    findPart(context, selectPanels(query), combination.panel),
+    findPart(context, selectBatteries(query), combination.battery),
+    findPart(context, selectInverters(query), combination.inverter),
+  ]);
+  if (!panel || !battery || !inverter) return null;
   const productIds = [panel.productId, battery.productId, inverter.productId];
   const [panelProduct, batteryProduct, inverterProduct] = await listProductsByIds(
     context,
     productIds,
-    governorate,
+    query.governorate,
   );
   if (!panelProduct || !batteryProduct || !inverterProduct) return null;
 
@@ -38,7 +57,7 @@ async function buildKit(
 export async function findKits(context: ServerContext, query: KitQuery): Promise<KitSearchResult> {
   const { singleStore, multiStore } = combineCandidates(await listCandidates(context, query));
   return {
-    singleStore: singleStore && (await buildKit(context, singleStore, query.governorate)),
-    multiStore: multiStore && (await buildKit(context, multiStore, query.governorate)),
+    singleStore: singleStore && (await buildKit(context, singleStore, query)),
+    multiStore: multiStore && (await buildKit(context, multiStore, query)),
   };
 }
