@@ -94,6 +94,14 @@ test.each([
   expect([response.statusCode, response.json().error.code]).toEqual([400, 'invalid_input']);
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'an empty body of type %s is accepted',
+  async (contentType) => {
+    const headers = { 'content-type': contentType };
+    expect((await server.guest.request('POST', '/auth/sign-out', undefined, headers)).status).toBe(200);
+  },
+);
+
 test('responses forbid inline and foreign scripts', async () => {
   const { headers } = await server.guest.request('GET', '/health');
   expect(headers.get('content-security-policy')).toContain("script-src 'self';");

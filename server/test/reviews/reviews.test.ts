@@ -66,17 +66,24 @@ describe('creating a review', () => {
     expect((await submitReview(await createPurchase({ store, product, buyer }))).status).toBe(200);
   });
 
-  test.each(['pending', 'shipped', 'undelivered'])('is refused for a %s order', async (status) => {
+  test.each(['pending', 'shipped', 'undelivered'])('is rejected for a %s order', async (status) => {
     expect((await submitReview(await createPurchase({ status }))).code).toBe('not_delivered');
   });
 
-  test("is refused for someone else's order", async () => {
+  test('counts an emoji as one character', async () => {
+    const { order, product, buyer } = await server.createOrder({ status: 'delivered' });
+    const text = '👍'.repeat(500);
+    const review = await buyer.post('/reviews', { orderId: order.id, productId: product.id, stars: 5, text });
+    expect(review.text).toBe(text);
+  });
+
+  test("is rejected for someone else's order", async () => {
     expect((await submitReview({ ...(await createPurchase()), buyer: await server.createUser() })).code).toBe(
       'not_found',
     );
   });
 
-  test('is refused for a product that is not in the order', async () => {
+  test('is rejected for a product that is not in the order', async () => {
     const purchase = await createPurchase();
     expect(
       (await submitReview({ ...purchase, product: await server.createProduct(purchase.store) })).code,
@@ -86,7 +93,7 @@ describe('creating a review', () => {
   test.each([
     ['owner', (store) => store.owner],
     ['staff', (store) => server.createStaff(store, ['reports'])],
-  ])("is refused for the store's %s", async (_role, createBuyer) => {
+  ])("is rejected for the store's %s", async (_role, createBuyer) => {
     const store = await server.createStore();
     expect((await submitReview(await createPurchase({ store, buyer: await createBuyer(store) }))).code).toBe(
       'forbidden',

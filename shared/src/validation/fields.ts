@@ -50,14 +50,22 @@ export const amountField = createNumberField(parseIqd)
 
 export const priceField = amountField.min(LIMITS.minPriceIqd);
 
-/** Trimmed text. yup's own `trim()` throws a TypeError for an array or an object. */
+/**
+ * Trimmed text of up to `maxLength` code points. yup's own `trim()` throws a TypeError for an array or an
+ * object, and its `max()` counts an emoji twice.
+ */
 export function createTextField(maxLength: number) {
   return string()
     .transform((value: unknown) => {
       if (typeof value !== 'string') return value;
       return isBlank(value) ? '' : value.trim();
     })
-    .max(maxLength);
+    .test({
+      name: 'max',
+      params: { max: maxLength },
+      message: encodeIssue('max_length', maxLength),
+      test: (text) => !text || text.length <= maxLength || [...text].length <= maxLength,
+    });
 }
 
 export function createChoiceField<Value extends string>(values: readonly Value[]) {

@@ -11,6 +11,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import helmet from 'helmet';
+import { ApiError } from '../api-error';
 import { createLoggerOptions, type LogStream } from '../logging';
 import type { Settings } from '../settings';
 import { toApiError } from '../to-api-error';
@@ -39,12 +40,22 @@ function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply)
   reply.code(ERROR_STATUS[body.code]).send({ error: body });
 }
 
-/** Accepts an empty JSON body, which many clients send with DELETE or a bodiless POST. */
-function registerJsonParser(app: FastifyInstance): void {
+/** Accepts JSON, and an empty body of any content type, which many clients send with DELETE or a bodiless POST. */
+function registerBodyParsers(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null) : parseJson(request, text, done),
+  );
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(
+      body.length === 0
+        ? null
+        : new ApiError(
+            'invalid_input',
+            'Content-Type must be application/json, or multipart/form-data for an upload',
+          ),
+    ),
   );
 }
 
@@ -85,7 +96,7 @@ export async function createHttpServer(settings: Settings, logStream?: LogStream
     return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
-  registerJsonParser(app);
+  registerBodyParsers(app);
   registerRequestLog(app);
   registerSecurityHeaders(app);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
