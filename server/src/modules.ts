@@ -16,7 +16,7 @@ import { reportsModule } from './reports/index';
 import { reviewsModule } from './reviews/index';
 import { storesModule } from './stores/index';
 
-/** Account deletion runs in this order: stores can refuse it first, and the account itself goes last. */
+/** Account deletion runs in this order: stores can reject it first, and the account itself goes last. */
 const DOMAIN_MODULES = [
   storesModule,
   catalogueModule,

@@ -19,7 +19,7 @@ async function authenticateUser({ database }: ServerContext, { claims }: AccessR
 
 export const requireUser: AccessRule<User> = { name: 'user', authorize: authenticateUser };
 
-/** A public route whose response depends on the caller. An expired token is refused, so the app refreshes it. */
+/** A public route whose response depends on the caller. An expired token is rejected, so the app refreshes it. */
 export const allowGuestOrUser: AccessRule<User | null> = {
   name: allowAnyone.name,
   authorize: async (context, request) =>

@@ -12,7 +12,7 @@ import { USER_COLUMNS } from './users';
 const CODE_LIFETIME_SECONDS = 5 * 60;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Counts an attempt on the number's latest code and spends it on a match, in one atomic statement. */
+/** Counts an attempt on the number's latest code and marks it used on a match, in one atomic statement. */
 async function consumeCode(context: ServerContext, phone: string, code: string): Promise<boolean> {
   const { phoneHash, codeHash } = hashSignInCode(context, phone, code);
   const latestCodeId = context.database

@@ -21,7 +21,7 @@ export async function exportConversations(context: ServerContext, buyerId: strin
   return conversations;
 }
 
-/** These stores are closed: the stores module has already refused the deletion otherwise. */
+/** These stores are closed: the stores module has already rejected the deletion otherwise. */
 function selectOwnedStoreIds({ database }: ServerContext, ownerId: string) {
   return database.selectFrom('stores').select('id').where('ownerId', '=', ownerId);
 }

@@ -139,7 +139,7 @@ describe('deleting an account', () => {
     expect((await createApiClient(server.url, signIn.accessToken).get('/orders')).items).toEqual([]);
   });
 
-  test('is refused for the owner of an open store', async () => {
+  test('is rejected for the owner of an open store', async () => {
     const { owner } = await server.createStore();
     expect((await owner.request('DELETE', '/me')).code).toBe('owns_store');
     expect((await owner.get('/me')).name).toBe(owner.name);

@@ -47,7 +47,7 @@ describe('addresses', () => {
     ).toBe(expectedStatus);
   });
 
-  test('the twenty-first address is refused', async () => {
+  test('the twenty-first address is rejected', async () => {
     const user = await server.createUser();
     for (let index = 0; index < 20; index++)
       await user.post('/me/addresses', { ...TEST_ADDRESS, details: `دار ${index}` });
@@ -58,10 +58,10 @@ describe('addresses', () => {
   });
 
   test.each(['PATCH', 'DELETE'])("%s of another user's address changes nothing", async (method) => {
-    const [owner, stranger] = [await server.createUser(), await server.createUser()];
+    const [owner, unrelatedUser] = [await server.createUser(), await server.createUser()];
     const address = await owner.post('/me/addresses', TEST_ADDRESS);
     expect(
-      (await stranger.request(method, `/me/addresses/${address.id}`, { ...TEST_ADDRESS, city: 'الفاو' }))
+      (await unrelatedUser.request(method, `/me/addresses/${address.id}`, { ...TEST_ADDRESS, city: 'الفاو' }))
         .code,
     ).toBe('not_found');
     expect((await owner.get('/me/addresses')).items).toEqual([address]);

@@ -12,7 +12,7 @@ function refreshTokens({ refreshToken }) {
   return server.guest.request('POST', '/auth/refresh', { refreshToken });
 }
 
-function ageTokens(seconds) {
+function backdateTokens(seconds) {
   const age = sql`make_interval(secs => ${seconds})`;
   return sql`update refresh_tokens set created_at = created_at - ${age}, first_used_at = first_used_at - ${age}`.execute(
     server.database,
@@ -29,7 +29,7 @@ describe('access tokens', () => {
     expect(exp - iat).toBe(900);
   });
 
-  test('are refused once expired', async () => {
+  test('are rejected once expired', async () => {
     const claims = decodeClaims((await server.createUser()).accessToken);
     const expiredToken = createSigner({ key: server.settings.tokenSecret })({
       ...claims,
@@ -40,7 +40,7 @@ describe('access tokens', () => {
     );
   });
 
-  test.each([undefined, 'a.b.c'])('a socket with token %s is refused', async (token) => {
+  test.each([undefined, 'a.b.c'])('a socket with token %s is rejected', async (token) => {
     await expect(createApiClient(server.url, token).connectSocket()).rejects.toMatchObject({
       data: { code: 'unauthenticated' },
     });
@@ -66,7 +66,7 @@ describe('refresh tokens', () => {
   test('survive a lost response for as long as the successor is unused', async () => {
     const user = await server.createUser();
     const lostResponse = await refreshTokens(user);
-    await ageTokens(DAY_SECONDS);
+    await backdateTokens(DAY_SECONDS);
     expect((await refreshTokens(user)).body.refreshToken).toBe(lostResponse.body.refreshToken);
   });
 
@@ -78,7 +78,7 @@ describe('refresh tokens', () => {
     async (seconds, expectedStatus) => {
       const user = await server.createUser();
       const latest = await refreshTokens((await refreshTokens(user)).body);
-      await ageTokens(seconds);
+      await backdateTokens(seconds);
       expect((await refreshTokens(user)).status).toBe(expectedStatus);
       expect((await refreshTokens(latest.body)).status).toBe(expectedStatus);
     },
@@ -89,7 +89,7 @@ describe('refresh tokens', () => {
     [60, 401],
   ])('aged %i days answer %i', async (dayCount, expectedStatus) => {
     const user = await server.createUser();
-    await ageTokens(dayCount * DAY_SECONDS);
+    await backdateTokens(dayCount * DAY_SECONDS);
     expect((await refreshTokens(user)).status).toBe(expectedStatus);
   });
 

@@ -18,7 +18,7 @@ function verifyCode(credentials) {
   return guest.request('POST', '/auth/verify', credentials);
 }
 
-function ageCodes(seconds) {
+function backdateCodes(seconds) {
   return sql`update sign_in_codes set created_at = created_at - make_interval(secs => ${seconds})`.execute(
     server.database,
   );
@@ -73,7 +73,7 @@ describe('verifying a code', () => {
     [301, 'wrong_code'],
   ])('a code aged %i seconds gives error %s', async (ageSeconds, expectedCode) => {
     const credentials = await requestCode();
-    await ageCodes(ageSeconds);
+    await backdateCodes(ageSeconds);
     expect((await verifyCode(credentials)).code).toBe(expectedCode);
   });
 
@@ -97,7 +97,7 @@ describe('requesting a code', () => {
     [30, undefined],
   ])('a resend after %i seconds exceeds limit %s', async (ageSeconds, expectedLimit) => {
     const { phone } = await requestCode();
-    await ageCodes(ageSeconds);
+    await backdateCodes(ageSeconds);
     const { body } = await guest.request('POST', '/auth/otp', { phone });
     expect(body.error?.details.limit).toBe(expectedLimit);
   });
@@ -108,11 +108,11 @@ describe('requesting a code', () => {
     expect(server.sms.messages.filter(({ to }) => to === phone)).toHaveLength(1);
   });
 
-  test('the eleventh code in a day is refused', async () => {
+  test('the eleventh code in a day is rejected', async () => {
     const phone = createPhone();
     for (let index = 0; index < 10; index++) {
       await requestCode(phone);
-      await ageCodes(31);
+      await backdateCodes(31);
     }
     const { body } = await guest.request('POST', '/auth/otp', { phone });
     expect(body.error).toMatchObject({ code: 'rate_limited', details: { limit: 'codesPerDay', max: 10 } });
@@ -138,7 +138,7 @@ describe('a failing SMS gateway', () => {
 
   test('leaves the previous code valid', async () => {
     const credentials = await requestCode();
-    await ageCodes(31);
+    await backdateCodes(31);
     vi.spyOn(server.sms, 'send').mockRejectedValueOnce(new Error('gateway down'));
     await guest.request('POST', '/auth/otp', { phone: credentials.phone });
     expect((await verifyCode(credentials)).status).toBe(200);
@@ -146,9 +146,9 @@ describe('a failing SMS gateway', () => {
 
   test('cannot put the phone or the code in the log', async () => {
     vi.spyOn(server.sms, 'send').mockImplementationOnce(({ to, text }) =>
-      Promise.reject(new Error(`${to} refused ${text.match(/\d{6}/)}`)),
+      Promise.reject(new Error(`${to} rejected ${text.match(/\d{6}/)}`)),
     );
     await guest.request('POST', '/auth/otp', { phone: createPhone() });
-    expect(server.getErrorLogs().at(-1).err.message).toBe('+[redacted] refused [redacted]');
+    expect(server.getErrorLogs().at(-1).err.message).toBe('+[redacted] rejected [redacted]');
   });
 });

@@ -41,7 +41,7 @@ describe('PATCH /admin/stores/:storeId', () => {
     ['approved', 'closed'],
     ['pending', 'suspended'],
     ['closed', 'approved'],
-  ])('refuses to move a store from %s to %s', async (from, to) => {
+  ])('rejects to move a store from %s to %s', async (from, to) => {
     const store = await server.createStore({ status: from });
     expect((await sendDecision(store, { status: to, reason: 'بعد المراجعة' })).code).toBe('invalid_move');
   });
@@ -116,7 +116,7 @@ describe('suspension', () => {
     expect(await server.getStock(product)).toBe(10);
   });
 
-  test('refuses a checkout that starts just before it commits', async () => {
+  test('rejects a checkout that starts just before it commits', async () => {
     const { store, buyer, product, body } = await prepareCheckout();
     const { code } = await forceRace(
       server,

@@ -78,7 +78,7 @@ describe('photos', async () => {
   });
 
   test.each([
-    ['a stranger', () => server.createUser()],
+    ['an unrelated user', () => server.createUser()],
     ['an admin', () => server.createAdmin()],
     ['staff without the chat permission', () => server.createStaff(store, ['orders'])],
   ])('%s cannot fetch one', async (_role, createOutsider) => {

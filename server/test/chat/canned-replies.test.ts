@@ -84,7 +84,7 @@ describe("a store's editor", () => {
     }
   });
 
-  test('refuses only the replies over the count limit', async () => {
+  test('rejects only the replies over the count limit', async () => {
     const store = await server.createStore();
     const addReply = () => store.owner.request('POST', `/stores/${store.id}/canned-replies`, REPLY);
     const responses = await Promise.all(Array.from({ length: CANNED_REPLY_LIMITS.count + 1 }, addReply));

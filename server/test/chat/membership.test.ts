@@ -47,9 +47,9 @@ describe('opening a conversation', () => {
     expect(await staff.post('/conversations', body)).toEqual(thread);
   });
 
-  test("a stranger cannot open a store's support thread", async () => {
-    const [store, stranger] = [await server.createStore(), await server.createUser()];
-    const { code } = await stranger.request('POST', '/conversations', {
+  test("an unrelated user cannot open a store's support thread", async () => {
+    const [store, unrelatedUser] = [await server.createStore(), await server.createUser()];
+    const { code } = await unrelatedUser.request('POST', '/conversations', {
       type: 'official',
       storeId: store.id,
     });
@@ -102,7 +102,7 @@ describe('opening a conversation', () => {
 });
 
 describe.each([
-  ['a stranger', () => server.createUser(), 'not_found'],
+  ['an unrelated user', () => server.createUser(), 'not_found'],
   ["another store's owner", async () => (await server.createStore()).owner, 'not_found'],
   ['an admin', () => server.createAdmin(), 'not_found'],
   ['staff without the chat permission', (store) => server.createStaff(store, ['orders']), 'forbidden'],

@@ -74,7 +74,7 @@ describe('sending', () => {
     ['text over the limit', { text: 'ن'.repeat(LIMITS.messageLength + 1) }, { text: 'max_length:2000' }],
     ['blank text', { text: ' \n\u200f' }, { text: 'required' }],
     ['a clientId that is not a UUID', { clientId: '1' }, { clientId: 'invalid' }],
-  ])('refuses %s', async (_description, fields, expectedIssues) => {
+  ])('rejects %s', async (_description, fields, expectedIssues) => {
     const { conversation, buyer } = await createStoreChat(server);
     const { error } = await trySendMessage(buyer, conversation, fields);
     expect(error).toMatchObject({ code: 'invalid_input', details: { fields: expectedIssues } });
@@ -101,7 +101,7 @@ describe('listing', async () => {
     expect(getTexts([...firstPage.items, ...secondPage.items])).toEqual(['3', '4', '5']);
   });
 
-  test("refuses another conversation's message as `after`", async () => {
+  test("rejects another conversation's message as `after`", async () => {
     const otherChat = await createStoreChat(server, { buyer });
     const { id } = await sendMessage(buyer, otherChat.conversation);
     expect((await buyer.request('GET', `${path}?after=${id}`)).body.error.details.fields).toEqual({

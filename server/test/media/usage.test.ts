@@ -58,7 +58,7 @@ describe('private photos', () => {
     }
   });
 
-  test('both renditions of a licence are refused to staff and guests', async () => {
+  test('both renditions of a licence are rejected to staff and guests', async () => {
     const store = await createLicensedStore();
     const staff = await server.createStaff(store, ['products', 'orders', 'chat', 'reports']);
     for (const url of [store.licencePhotoUrl, getCardPhotoUrl(store.licencePhotoUrl)])
@@ -92,7 +92,7 @@ describe('attaching', () => {
     ["another user's upload", async () => uploadPhoto(await server.createUser(), 'product')],
     ['a photo of another kind', (owner) => uploadPhoto(owner, 'licence')],
     ['a photo that does not exist', async () => getPhotoUrl(randomUUID())],
-  ])('a product refuses %s', async (_, createUrl) => {
+  ])('a product rejects %s', async (_, createUrl) => {
     const store = await server.createStore();
     const photos = [await createUrl(store.owner)];
     await expect(server.createProduct(store, { photos })).rejects.toThrow('"photos":"invalid"');

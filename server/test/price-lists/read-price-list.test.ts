@@ -130,7 +130,7 @@ describe('cells', () => {
     ['title', '#REF!', 'formula_error'],
     ['category', 'furniture', 'unknown_option'],
     ['title', 'x'.repeat(LIMITS.titleLength + 1), 'max_length'],
-  ])('the %s %s is refused as %s', async (column, cell, code) => {
+  ])('the %s %s is rejected as %s', async (column, cell, code) => {
     expect((await readText(`sku,${column}\nA,${cell}`)).problems).toMatchObject([{ row: 2, column, code }]);
   });
 
@@ -197,7 +197,7 @@ describe('workbooks', () => {
   });
 });
 
-describe('refused files', () => {
+describe('rejected files', () => {
   test.each([
     ['Windows-1256', Buffer.from('sku,title\nA,\xe1\xe6\xcd', 'latin1'), 'encoding'],
     ['UTF-16', Buffer.from(`\ufeff${CSV}`, 'utf16le'), 'encoding'],
@@ -207,7 +207,7 @@ describe('refused files', () => {
     ['an empty file', Buffer.alloc(0), 'no_header'],
     ['a list without a header', Buffer.from('A-1,150000'), 'no_header'],
     ['an unclosed quote', Buffer.from('sku,title\nA,"Panel\nB,Cable'), 'unclosed_quote'],
-  ])('%s is refused with its reason', async (_, content, reason) => {
+  ])('%s is rejected with its reason', async (_, content, reason) => {
     await expect(readPriceList(content)).rejects.toMatchObject({ code: 'invalid_file', details: { reason } });
   });
 

@@ -89,7 +89,7 @@ test('a filled-in template creates a product', async () => {
   ]);
 });
 
-test('a file in another encoding is refused with how to save it', async () => {
+test('a file in another encoding is rejected with how to save it', async () => {
   const { body } = await sendPriceList(
     await server.createStore(),
     Buffer.from('sku,title\nA,\xe1\xe6\xcd', 'latin1'),

@@ -104,7 +104,7 @@ test.each([
   ['2023-03-01', '2026-03-02', { to: 'max_years:3' }],
   ['2026-02-30', '2026-03-01', { from: 'not_date' }],
   ['2026-03-01', '', { to: 'required' }],
-])('the range from "%s" to "%s" is refused with %o', async (from, to, expectedFields) => {
+])('the range from "%s" to "%s" is rejected with %o', async (from, to, expectedFields) => {
   const store = await server.createStore();
   const response = await store.owner.request('POST', `/stores/${store.id}/reports`, {
     from,

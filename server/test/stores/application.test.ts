@@ -51,7 +51,7 @@ describe('POST /stores', () => {
     expect(Object.keys(body.error.details.fields)).toEqual([field]);
   });
 
-  test("refuses another user's licence photo", async () => {
+  test("rejects another user's licence photo", async () => {
     const { application } = await createApplicant();
     const otherUser = await server.createUser();
     expect((await otherUser.request('POST', '/stores', application)).code).toBe('invalid_input');

@@ -12,12 +12,12 @@ function sendClosure(store) {
 }
 
 describe('closing a store', () => {
-  test.each(['pending', 'confirmed', 'shipped'])('is refused while an order is %s', async (status) => {
+  test.each(['pending', 'confirmed', 'shipped'])('is rejected while an order is %s', async (status) => {
     const { store } = await server.createOrder({ status });
     expect((await sendClosure(store)).code).toBe('open_orders');
   });
 
-  test('is refused during a concurrent checkout', async () => {
+  test('is rejected during a concurrent checkout', async () => {
     const [store, buyer] = [await server.createStore(), await server.createUser()];
     const body = await createCheckoutBody(buyer, [[await server.createProduct(store), 1]]);
     const { code } = await forceRace(
@@ -52,7 +52,7 @@ describe('closing a store', () => {
 
 describe('deleting an account', () => {
   test.each(['pending', 'approved', 'rejected', 'suspended'])(
-    'is refused while its store is %s',
+    'is rejected while its store is %s',
     async (status) => {
       const { owner } = await server.createStore({ status });
       expect((await owner.request('DELETE', '/me')).code).toBe('owns_store');

@@ -48,7 +48,7 @@ describe('PATCH /stores/:storeId', () => {
     expect(Object.keys(body.error.details.fields)).toEqual([field]);
   });
 
-  test('refuses a private photo as the logo', async () => {
+  test('rejects a private photo as the logo', async () => {
     const store = await server.createStore();
     expect((await saveSettings(store, { logoUrl: await uploadPhoto(store.owner, 'licence') })).code).toBe(
       'invalid_input',
@@ -60,7 +60,7 @@ describe('PATCH /stores/:storeId', () => {
   });
 
   test.each([{ verified: true }, { status: 'pending' }])(
-    'refuses to rename a store with %j',
+    'rejects to rename a store with %j',
     async (state) => {
       expect((await saveSettings(await server.createStore(state), { name: 'نور دجلة' })).code).toBe(
         'forbidden',

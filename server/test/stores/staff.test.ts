@@ -69,13 +69,13 @@ describe('an invitation', () => {
     expect((await store.owner.get(`/stores/${store.id}/staff`)).items).toEqual([]);
   });
 
-  test('is refused for the owner and for an invited number', async () => {
+  test('is rejected for the owner and for an invited number', async () => {
     const { store, user } = await createInvitation();
     for (const { phone } of [store.owner, user])
       expect((await sendInvitation(store, phone)).code).toBe('already_member');
   });
 
-  test('is refused beyond the staff limit', async () => {
+  test('is rejected beyond the staff limit', async () => {
     const store = await server.createStore();
     const members = Array.from({ length: STORE_LIMITS.staffCount }, () => ({
       storeId: store.id,

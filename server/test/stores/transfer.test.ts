@@ -66,7 +66,7 @@ describe('an accepted transfer', () => {
     expect((await owner.request('GET', licencePhotoUrl)).status).toBe(404);
   });
 
-  test("refuses the previous owner's concurrent closure", async () => {
+  test("rejects the previous owner's concurrent closure", async () => {
     const { store, staff } = await createOffer();
     const { code } = await forceRace(
       server,
@@ -76,7 +76,7 @@ describe('an accepted transfer', () => {
     expect(code).toBe('forbidden');
   });
 
-  test("refuses the new owner's concurrent account deletion", async () => {
+  test("rejects the new owner's concurrent account deletion", async () => {
     const { store, staff } = await createOffer();
     const { code } = await forceRace(
       server,
