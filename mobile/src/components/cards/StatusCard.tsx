@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
@@ -10,17 +10,15 @@ const STATUS_LABEL_LENGTH = 104;
 interface StatusCardProps {
   color: string;
   statusLabel: string;
-  selected?: boolean;
   label?: string;
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A card with a coloured strip on its start edge that spells out the status. */
-export function StatusCard({ color, statusLabel, selected, label, style, children }: StatusCardProps) {
+export function StatusCard({ color, statusLabel, label, children }: StatusCardProps) {
   const styles = useStyles();
   return (
-    <Card padding="none" gap="none" highlighted={selected} label={label} style={[styles.card, style]}>
+    <Card padding="none" gap="none" label={label} style={styles.card}>
       <View style={[styles.strip, { backgroundColor: color }]}>
         <View style={styles.rotated}>
           <Text

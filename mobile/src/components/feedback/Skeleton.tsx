@@ -1,19 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { useCommonText } from '../../i18n';
-import { useTheme, type Theme } from '../../theme';
+import { useTheme } from '../../theme';
 import { Stack } from '../layout/Stack';
 
 const PULSE_CONFIG = { duration: 800, useNativeDriver: Platform.OS !== 'web', isInteraction: false };
 
-interface SkeletonProps {
-  height: number;
-  width?: DimensionValue;
-  radius?: keyof Theme['radius'];
-  style?: StyleProp<ViewStyle>;
-}
-
-export function Skeleton({ height, width, radius = 'lg', style }: SkeletonProps) {
+export function Skeleton({ height }: { height: number }) {
   const theme = useTheme();
   const [opacity] = useState(() => new Animated.Value(0.9));
 
@@ -28,8 +21,8 @@ export function Skeleton({ height, width, radius = 'lg', style }: SkeletonProps)
     return () => pulse.stop();
   }, [opacity]);
 
-  const shape = { height, width, borderRadius: theme.radius[radius], backgroundColor: theme.colors.divider };
-  return <Animated.View style={[shape, { opacity }, style]} />;
+  const shape = { height, borderRadius: theme.radius.lg, backgroundColor: theme.colors.divider };
+  return <Animated.View style={[shape, { opacity }]} />;
 }
 
 export function SkeletonList({ count = 4, height = 88 }: { count?: number; height?: number }) {

@@ -1,7 +1,7 @@
 import { normalizeDigits } from '@nahar/shared/text/digits';
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { createStyles, DirectionView } from '../../theme';
+import { createStyles, DirectionView, useTheme } from '../../theme';
 import { Row } from '../layout/Stack';
 import { Text } from '../text/Text';
 import { Field, type FieldProps } from './Field';
@@ -15,12 +15,12 @@ interface CodeInputProps extends FieldProps {
   onChange: (code: string) => void;
   onComplete?: (code: string) => void;
   autoFocus?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** Six cells drawn under one transparent input, so that paste and SMS autofill deliver the whole code. */
-export function CodeInput({ value, onChange, onComplete, autoFocus, ref, ...fieldProps }: CodeInputProps) {
+export function CodeInput({ value, onChange, onComplete, autoFocus, ...fieldProps }: CodeInputProps) {
   const styles = useStyles();
+  const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(value.length, CELL_COUNT - 1);
 
@@ -50,10 +50,10 @@ export function CodeInput({ value, onChange, onComplete, autoFocus, ref, ...fiel
           ))}
         </Row>
         <TextInput
-          ref={ref}
           aria-label={fieldProps.label}
           aria-invalid={Boolean(fieldProps.error)}
           inputMode="numeric"
+          keyboardAppearance={scheme}
           autoComplete="one-time-code"
           caretHidden
           autoFocus={autoFocus}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { useCommonText, useIssueMessage } from '../../i18n';
 import { useComponentText } from '../../i18n/components';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { showToast } from '../feedback/toasts';
 import { Row } from '../layout/Stack';
@@ -36,6 +36,7 @@ export function QuantityStepper({
   const t = useComponentText();
   const getIssueMessage = useIssueMessage();
   const styles = useStyles();
+  const { scheme } = useTheme();
   const [draft, setDraft] = useState<string | null>(null);
 
   function handleChangeText(text: string) {
@@ -67,6 +68,7 @@ export function QuantityStepper({
       <TextInput
         aria-label={label ?? common('quantity')}
         inputMode="numeric"
+        keyboardAppearance={scheme}
         selectTextOnFocus
         maxFontSizeMultiplier={1.2}
         value={draft ?? String(value)}

@@ -1,6 +1,14 @@
 import { getTextDirection } from '@nahar/shared/text/bidi';
-import { useId, useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { useId, useRef, useState, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import { createStyles, useDirection, useTheme } from '../../theme';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
@@ -16,7 +24,6 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ltr?: boolean;
   pill?: boolean;
   inputStyle?: StyleProp<TextStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps) {
@@ -39,6 +46,9 @@ export function TextField(props: TextFieldProps) {
   const { direction, isRtl } = useDirection();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  // Android treats a right-aligned single line as scrollable, so a drag that starts on it cannot scroll the form.
+  const needsFocusOverlay = Platform.OS === 'android' && isRtl && !inputProps.multiline && !isFocused;
 
   // Unlike Text, TextInput takes a physical `textAlign` on every platform.
   const directionStyle: TextStyle = {
@@ -53,9 +63,11 @@ export function TextField(props: TextFieldProps) {
       <InputFrame filled={Boolean(inputProps.value)} focused={isFocused} invalid={Boolean(error)} pill={pill}>
         {icon && <Icon name={icon} size={22} tone="muted" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? messageId : undefined}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
           keyboardAppearance={scheme}
@@ -76,6 +88,15 @@ export function TextField(props: TextFieldProps) {
             inputStyle,
           ]}
         />
+        {needsFocusOverlay && (
+          <Pressable
+            testID="focus-overlay"
+            accessible={false}
+            focusable={false}
+            onPress={() => inputRef.current?.focus()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <TextSlot variant="small" tone="secondary" style={styles.suffix}>
           {suffix}
         </TextSlot>

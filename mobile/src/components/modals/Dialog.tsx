@@ -15,12 +15,11 @@ interface DialogProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
-  scroll?: boolean;
   children?: ReactNode;
 }
 
 /** A bottom sheet on a phone and a centred dialog on a wide screen. */
-export function Dialog({ visible, title, onClose, footer, scroll = true, children }: DialogProps) {
+export function Dialog({ visible, title, onClose, footer, children }: DialogProps) {
   const t = useCommonText();
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -51,13 +50,9 @@ export function Dialog({ visible, title, onClose, footer, scroll = true, childre
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          {scroll ? (
-            <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
-              {children}
-            </DialogScrollView>
-          ) : (
-            <View style={[styles.shrink, styles.content]}>{children}</View>
-          )}
+          <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+            {children}
+          </DialogScrollView>
           {footer ? (
             <Stack gap="sm" style={styles.footer}>
               {footer}
