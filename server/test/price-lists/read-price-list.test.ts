@@ -197,6 +197,19 @@ describe('workbooks', () => {
   });
 });
 
+describe('a column headed "النوع"', () => {
+  test('is the category', async () => {
+    expect(getValues(await readText('sku,النوع\nA-1,بطارية'))).toEqual([{ sku: 'A-1', category: 'battery' }]);
+  });
+
+  test('is ignored beside a category column', async () => {
+    expect(await readText('sku,النوع,الفئة\nA-1,صيني,بطارية')).toMatchObject({
+      problems: [],
+      ignoredColumns: ['النوع'],
+    });
+  });
+});
+
 describe('rejected files', () => {
   test.each([
     ['Windows-1256', Buffer.from('sku,title\nA,\xe1\xe6\xcd', 'latin1'), 'encoding'],

@@ -33,6 +33,16 @@ export const HEADER_ALIASES: Partial<Record<ColumnKey, string[]>> = {
   capacityAh: ['ah'],
 };
 
+/** Beside a category column, these headers name something else, such as the chemistry or the brand. */
+export const FALLBACK_CATEGORY_HEADERS = [
+  'type',
+  'item type',
+  'product type',
+  'النوع',
+  'نوع المادة',
+  'نوع المنتج',
+];
+
 const BOOLEAN_ALIASES = { true: ['yes', 'y', 'نعم'], false: ['no', 'n', 'لا', 'كلا'] };
 
 export const OPTION_ALIASES: Partial<Record<ColumnKey, Record<string, string[]>>> = {

@@ -6,7 +6,7 @@ import {
   getColumnUnit,
   type ColumnKey,
 } from '@nahar/shared/price-lists/columns';
-import { CURRENT_STOCK_HEADER, HEADER_ALIASES } from './aliases';
+import { CURRENT_STOCK_HEADER, FALLBACK_CATEGORY_HEADERS, HEADER_ALIASES } from './aliases';
 import { getCellExcerpt, isBlankCell } from './cells';
 import type { Cell, SheetRow } from './types';
 
@@ -44,11 +44,16 @@ const KEYS_BY_HEADER = new Map(
     listHeaderSpellings(key).map((spelling) => [foldHeader(spelling), key] as const),
   ),
 );
+const FOLDED_FALLBACK_HEADERS = FALLBACK_CATEGORY_HEADERS.map(foldHeader);
 const READ_ONLY_HEADERS = Object.values(CURRENT_STOCK_HEADER).map(foldHeader);
 
 function listColumns(cells: Cell[]): HeaderColumn[] {
+  const headers = cells.map(foldHeader);
+  const keys = headers.map((header) => KEYS_BY_HEADER.get(header));
+  const fallbackIndex = headers.findIndex((header) => FOLDED_FALLBACK_HEADERS.includes(header));
+  if (fallbackIndex >= 0 && !keys.includes('category')) keys[fallbackIndex] = 'category';
   return cells.flatMap((cell, index) => {
-    const key = KEYS_BY_HEADER.get(foldHeader(cell));
+    const key = keys[index];
     return key ? [{ key, index, header: getCellExcerpt(cell) }] : [];
   });
 }
@@ -64,7 +69,8 @@ export function findHeader(rows: SheetRow[]): Header | undefined {
     .sort((first, second) => second.columns.length - first.columns.length)[0];
 }
 
-export function listIgnoredColumns({ cells }: Header): string[] {
-  const isKnown = (header: string) => KEYS_BY_HEADER.has(header) || READ_ONLY_HEADERS.includes(header);
-  return cells.filter((cell) => !isBlankCell(cell) && !isKnown(foldHeader(cell))).map(getCellExcerpt);
+export function listIgnoredColumns({ cells, columns }: Header): string[] {
+  const isKnown = (cell: Cell, index: number) =>
+    columns.some((column) => column.index === index) || READ_ONLY_HEADERS.includes(foldHeader(cell));
+  return cells.filter((cell, index) => !isBlankCell(cell) && !isKnown(cell, index)).map(getCellExcerpt);
 }
