@@ -12,9 +12,10 @@ interface TemplateValues {
 
 type Templates = Record<NotificationType, [title: string, body: string]>;
 
+/** A store or product name can have either gender, so none is the subject of a verb. */
 function createArabicTexts({ store, order, total, product }: TemplateValues): Templates {
   return {
-    order_confirmed: [`تم تأكيد طلبك ${order}`, `أكّد ${store} طلبك ويجهّزه الآن.`],
+    order_confirmed: [`تم تأكيد طلبك ${order}`, `طلبك قيد التجهيز لدى ${store}.`],
     order_shipped: [`طلبك ${order} في الطريق`, `جهّز ${total} نقداً عند الاستلام.`],
     order_delivered: [`تم تسليم طلبك ${order}`, `قيّم ما اشتريته من ${store} ليستفيد غيرك.`],
     order_rejected: [`رُفض طلبك ${order}`, 'افتح الطلب لتعرف السبب. ليس عليك أي مبلغ.'],
@@ -23,20 +24,20 @@ function createArabicTexts({ store, order, total, product }: TemplateValues): Te
     store_order_placed: [`طلب جديد ${order}`, `طلب بقيمة ${total} ينتظر تأكيد ${store}.`],
     store_order_cancelled: [`ألغى المشتري الطلب ${order}`, `عادت الكمية إلى مخزون ${store}.`],
     store_order_ended: [`أنهت إدارة نهار الطلب ${order}`, `عادت الكمية إلى مخزون ${store}.`],
-    store_approved: ['تمت الموافقة على متجرك', `أصبح ${store} ظاهراً للمشترين.`],
+    store_approved: ['تمت الموافقة على متجرك', `أصبح متجرك «${store}» ظاهراً للمشترين.`],
     store_rejected: ['طلب فتح المتجر يحتاج إلى تعديل', `صحّح طلب ${store} وأرسله من جديد.`],
-    store_suspended: ['تم إيقاف متجرك', `لا يظهر ${store} للمشترين حالياً.`],
-    store_reinstated: ['عاد متجرك إلى السوق', `أصبح ${store} ظاهراً للمشترين من جديد.`],
+    store_suspended: ['تم إيقاف متجرك', `لا يظهر متجرك «${store}» للمشترين حالياً.`],
+    store_reinstated: ['عاد متجرك إلى السوق', `أصبح متجرك «${store}» ظاهراً للمشترين من جديد.`],
     store_verified: ['أصبح متجرك موثّقاً', `تظهر شارة التوثيق بجانب ${store}.`],
-    store_unverified: ['أُزيلت شارة التوثيق', `لم يعد ${store} يحمل شارة التوثيق.`],
+    store_unverified: ['أُزيلت شارة التوثيق', `لم يعد متجرك «${store}» يحمل شارة التوثيق.`],
     store_transfer_offered: ['عرض نقل ملكية', `يريد مالك ${store} نقل المتجر إليك.`],
-    store_transferred: ['تم نقل الملكية', `انتقل ${store} إلى مالكه الجديد.`],
-    staff_invited: ['دعوة للعمل في متجر', `يدعوك ${store} للانضمام إلى موظفيه.`],
+    store_transferred: ['تم نقل الملكية', `انتقلت ملكية ${store} إلى المالك الجديد.`],
+    staff_invited: ['دعوة للعمل في متجر', `وصلتك دعوة للانضمام إلى موظفي ${store}.`],
     staff_removed: ['انتهى عملك في متجر', `لم تعد من موظفي ${store}.`],
-    product_hidden: ['أخفت الإدارة أحد منتجاتك', `لا يظهر ${product} للمشترين.`],
+    product_hidden: ['أخفت الإدارة أحد منتجاتك', `لا يظهر المنتج «${product}» للمشترين.`],
     review_received: ['تقييم جديد', `قيّم أحد المشترين ${product}.`],
-    review_replied: ['ردّ المتجر على تقييمك', `ردّ ${store} على تقييمك لمنتج ${product}.`],
-    application_received: ['طلب فتح متجر', `ينتظر ${store} قرار الإدارة.`],
+    review_replied: ['ردّ المتجر على تقييمك', `وصلك ردّ من ${store} على تقييمك لمنتج ${product}.`],
+    application_received: ['طلب انضمام جديد', `طلب من «${store}» ينتظر قرار الإدارة.`],
   };
 }
 

@@ -14,7 +14,7 @@ const SLIP_LANGUAGE = 'ar';
 function listDetailRows(order: Order): string[][] {
   const { governorate, city, details } = order.address;
   const valuesByLabel = {
-    الزبون: order.buyerName,
+    المشتري: order.buyerName,
     الهاتف: order.phone && formatPhone(order.phone),
     المحافظة: GOVERNORATE_NAMES[governorate][SLIP_LANGUAGE],
     المدينة: city,
