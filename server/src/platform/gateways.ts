@@ -26,7 +26,7 @@ const GATEWAY_TIMEOUT_MS = 5000;
 
 /** Calls a gateway and rejects when it has not answered within the timeout. */
 export async function callGateway(send: () => Promise<unknown> | void): Promise<void> {
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise((_resolve, reject) => {
     timer = setTimeout(
       () => reject(new Error(`Gateway timed out after ${GATEWAY_TIMEOUT_MS} ms`)),
