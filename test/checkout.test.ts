@@ -121,6 +121,34 @@ test('a new address is saved for the next order', async () => {
   await expect.poll(listCities).toContain('Al-Faw');
 });
 
+describe('the governorate', () => {
+  async function selectGovernorate(page, label, governorateName) {
+    await page.getByRole('combobox', { name: label }).click();
+    await page.getByRole('option', { name: governorateName }).click();
+  }
+
+  test('of the cart overrides a saved address elsewhere', async () => {
+    const product = await server.createProduct(await server.createStore());
+    const page = await openCart(openPage, await createReturningBuyer(server), [product]);
+    await selectGovernorate(page, 'Deliver to', 'Baghdad');
+
+    await openCheckout(page);
+
+    expect(await page.getByRole('combobox', { name: 'Governorate' }).innerText()).toContain('Baghdad');
+  });
+
+  test('of the checkout applies to the cart', async () => {
+    const { page } = await openPanelCheckout();
+    await getButton(page, 'Change the address or phone').click();
+    await page.getByRole('radio', { name: 'A new address' }).click();
+    await selectGovernorate(page, 'Governorate', 'Baghdad');
+
+    await getButton(page, 'Back').click();
+
+    expect(await page.getByRole('combobox', { name: 'Deliver to' }).innerText()).toContain('Baghdad');
+  });
+});
+
 describe('a checkout whose reply is dropped', () => {
   const LOOKUP_URL = '**/api/orders/checkout?*';
 

@@ -70,7 +70,7 @@ export const useCheckoutText = defineTranslations('checkout', {
     placed: {
       title: 'أُرسلت طلباتك',
       message: 'كل متجر يؤكد طلبه ويوصّله بنفسه. سنخبرك عند كل خطوة.',
-      continueShopping: 'تابع التسوق',
+      continueShopping: 'تابع التسوّق',
     },
   },
 });

@@ -7,7 +7,7 @@ import { selectCheckoutDraft, selectLastCheckout } from '../../store/checkoutSli
 import { useAppSelector } from '../../store/hooks';
 import { selectGovernorate } from '../../store/preferencesSlice';
 import { EmptyCart } from '../cart/components/EmptyCart';
-import { getDefaultValues } from './checkoutForm';
+import { getInitialValues } from './checkoutForm';
 import { CheckoutForm } from './components/CheckoutForm';
 import { useOpenPlacedOrders } from './hooks/useOpenPlacedOrders';
 
@@ -35,6 +35,6 @@ export function CheckoutScreen() {
       </Screen>
     );
   }
-  const initialValues = draft ?? getDefaultValues({ user, addresses, preferredGovernorate, lastCheckout });
+  const initialValues = getInitialValues({ user, addresses, preferredGovernorate, lastCheckout, draft });
   return <CheckoutForm initialValues={initialValues} addresses={addresses} />;
 }

@@ -8,11 +8,12 @@ import type { CheckoutValues, CompletedCheckout } from '../../store/checkoutSlic
 
 export const checkoutFormSchema = addressSchema.concat(deliveryDetailsSchema.omit(['address']));
 
-interface CheckoutDefaults {
+interface CheckoutSources {
   user: User;
   addresses: Address[];
   preferredGovernorate: Governorate | null;
   lastCheckout: CompletedCheckout | null;
+  draft: CheckoutValues | null;
 }
 
 export function findSavedAddress(
@@ -24,22 +25,29 @@ export function findSavedAddress(
   );
 }
 
-/** Prefers the saved addresses in the "deliver to" governorate, and among them the one that was used last. */
-export function getDefaultValues({
+/**
+ * The address is always in `preferredGovernorate`, for which the cart was quoted: the draft's, else the saved
+ * one that was used last, else the first saved one, else a blank one.
+ */
+export function getInitialValues({
   user,
   addresses,
   preferredGovernorate,
   lastCheckout,
-}: CheckoutDefaults): CheckoutValues {
-  const localAddresses = addresses.filter((address) => address.governorate === preferredGovernorate);
-  const candidates = localAddresses.length > 0 ? localAddresses : addresses;
+  draft,
+}: CheckoutSources): CheckoutValues {
+  const isInPreferredGovernorate = ({ governorate }: DeliveryAddress) =>
+    !preferredGovernorate || governorate === preferredGovernorate;
+  if (draft && isInPreferredGovernorate(draft)) return draft;
+
+  const candidates = addresses.filter(isInPreferredGovernorate);
   const address = (lastCheckout && findSavedAddress(candidates, lastCheckout.address)) ?? candidates[0];
   return {
     governorate: address?.governorate ?? preferredGovernorate ?? user.governorate ?? 'baghdad',
     city: address?.city ?? '',
     details: address?.details ?? '',
-    phone: formatPhoneForInput(lastCheckout?.phone ?? user.phone),
-    note: '',
+    phone: draft?.phone ?? formatPhoneForInput(lastCheckout?.phone ?? user.phone),
+    note: draft?.note ?? '',
   };
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { checkoutDraftChanged, type CheckoutValues } from '../../../store/checkoutSlice';
 import { submitCheckout } from '../../../store/checkoutThunks';
 import { useAppDispatch } from '../../../store/hooks';
+import { governorateChosen } from '../../../store/preferencesSlice';
 import { useQuotedCart } from '../../cart/hooks/useQuotedCart';
 import { buildCheckoutBody, checkoutFormSchema } from '../checkoutForm';
 import type { FailedAttempt } from '../components/RejectionBanner';
@@ -32,7 +33,10 @@ export function useCheckoutForm(initialValues: CheckoutValues) {
 
   const [uneditedValues] = useState(values);
   useEffect(() => {
-    if (values !== uneditedValues) dispatch(checkoutDraftChanged(values));
+    if (values === uneditedValues) return;
+    dispatch(checkoutDraftChanged(values));
+    // The cart and the catalogue then quote the same governorate as the form.
+    dispatch(governorateChosen(values.governorate));
   }, [dispatch, uneditedValues, values]);
 
   return { form, groups, quoteQuery, failedAttempt };
