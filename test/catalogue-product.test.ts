@@ -88,6 +88,22 @@ describe('product', () => {
     );
   });
 
+  test('ranks the same item by the delivered price of the chosen quantity', async () => {
+    const page = await openInBasra(`/products/${localPanel.id}`);
+    await page.getByRole('textbox', { name: 'Quantity' }).fill('40');
+    // 40 × 150,000 + 25,000 against 40 × 160,000 + 5,000.
+    await expect
+      .poll(() => page.getByRole('group', { name: 'Same item in other stores' }).innerText())
+      .toMatch(/Rafidain\s+Cheapest\s+6,025,000.*This store\s+6,405,000/s);
+  });
+
+  test('another store’s offer opens with the chosen quantity', async () => {
+    const page = await openInBasra(`/products/${localPanel.id}?qty=40`);
+    await page.getByRole('link', { name: store.name }).click();
+    await page.getByRole('heading', { name: panel.title }).waitFor();
+    expect(await page.getByRole('textbox', { name: 'Quantity' }).inputValue()).toBe('40');
+  });
+
   test('adds a quantity typed in Arabic-Indic digits to the cart', async () => {
     const page = await openInBasra(`/products/${panel.id}`);
     await page.getByRole('textbox', { name: 'Quantity' }).fill('١٢');
@@ -199,7 +215,7 @@ describe('connection', () => {
   });
 
   test('Retry loads a list after a server error', async () => {
-    const page = await openInBasra('/');
+    const page = await openInBasra('/search');
     const error = { code: 'internal', message: 'Internal error' };
     await page.route(/\/api\/products\?/, (route) => route.fulfill({ status: 500, json: { error } }), {
       times: 1,

@@ -16,6 +16,7 @@ interface StoreFilters extends DeliveryQuery {
   verified?: boolean;
 }
 
+const PREVIEW_PRODUCT_COUNT = 8;
 const CACHE_OPTIONS = { providesTags: ['Catalogue'], extraOptions: { offlineCache: 'catalogue' } } as const;
 
 const catalogueApi = baseApi.enhanceEndpoints({ addTagTypes: ['Catalogue'] }).injectEndpoints({
@@ -43,6 +44,13 @@ const catalogueApi = baseApi.enhanceEndpoints({ addTagTypes: ['Catalogue'] }).in
       query: (params) => ({ url: '/products/offers', params }),
       ...CACHE_OPTIONS,
     }),
+    previewProducts: build.query<ProductPage, ProductFilters>({
+      query: (filters) => ({
+        url: '/products',
+        params: { ...filters, limit: PREVIEW_PRODUCT_COUNT },
+      }),
+      ...CACHE_OPTIONS,
+    }),
     listSearchSuggestions: build.query<{ items: SearchSuggestion[] }, DeliveryQuery & { q: string }>({
       query: (params) => ({ url: '/products/suggestions', params }),
     }),
@@ -66,4 +74,5 @@ export const {
   useListProductsInfiniteQuery,
   useListPublicStoresInfiniteQuery,
   useListSearchSuggestionsQuery,
+  usePreviewProductsQuery,
 } = catalogueApi;

@@ -1,19 +1,21 @@
-import { useListOffersQuery, useListPublicStoresInfiniteQuery } from '../../api/catalogueApi';
 import { Icon, InputFrame, Logo, Pressable, Screen, Text } from '../../components';
+import { RetryBanner } from '../../components/feedback/RetryBanner';
+import { useIsOnline } from '../../hooks/useConnection';
 import { useCommonText } from '../../i18n';
 import { useCatalogueText } from '../../i18n/catalogue';
 import { useNavigationText } from '../../i18n/navigation';
 import { CartButton, InboxButton } from '../../navigation/HeaderButtons';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppSelector } from '../../store/hooks';
-import { selectGovernorate } from '../../store/preferencesSlice';
 import { createStyles, useIsWide } from '../../theme';
 import { CategoryTiles } from './components/CategoryTiles';
 import { DeliverToButton } from './components/DeliverToButton';
+import { BestValueRow } from './components/home/BestValueRow';
+import { EmptyMarketCard } from './components/home/EmptyMarketCard';
 import { OffersCarousel } from './components/home/OffersCarousel';
 import { PlannerCard } from './components/home/PlannerCard';
 import { RecentlyViewed } from './components/home/RecentlyViewed';
 import { VerifiedStores } from './components/home/VerifiedStores';
+import { BEST_VALUE_FILTERS, useHomeQueries } from './hooks/useHomeQueries';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const common = useCommonText();
@@ -22,9 +24,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const styles = useStyles();
   // On a wide screen the sidebar shows the logo and the name.
   const isWide = useIsWide();
-  const governorate = useAppSelector(selectGovernorate);
-  const offersQuery = useListOffersQuery({ governorate });
-  const storesQuery = useListPublicStoresInfiniteQuery({ verified: true, governorate });
+  const isOnline = useIsOnline();
+  const { queries, isMarketEmpty, error, refetchAll } = useHomeQueries();
 
   const searchButton = (
     <Pressable onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
@@ -51,12 +52,21 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </>
       }
       headerContent={searchButton}
-      onRefresh={() => Promise.all([offersQuery.refetch(), storesQuery.refetch()])}
+      onRefresh={refetchAll}
     >
-      <OffersCarousel query={offersQuery} />
+      {error !== undefined && isOnline && <RetryBanner error={error} onRetry={refetchAll} />}
+      <OffersCarousel query={queries.offers} />
       <CategoryTiles />
       <PlannerCard />
-      <VerifiedStores query={storesQuery} />
+      {isMarketEmpty ? <EmptyMarketCard /> : <VerifiedStores query={queries.stores} />}
+      {(['panel', 'battery'] as const).map((category) => (
+        <BestValueRow
+          key={category}
+          title={t(`home.bestValue.${category}`)}
+          filters={BEST_VALUE_FILTERS[category]}
+          query={queries[category]}
+        />
+      ))}
       <RecentlyViewed />
     </Screen>
   );

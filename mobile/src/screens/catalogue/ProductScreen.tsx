@@ -1,4 +1,5 @@
 import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
+import { LIMITS } from '@nahar/shared/limits';
 import { useEffect, useState } from 'react';
 import { useGetProductQuery } from '../../api/catalogueApi';
 import { AsyncContent, getVisibleData, Screen, Skeleton, SkeletonList } from '../../components';
@@ -25,7 +26,9 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   const query = useGetProductQuery({ productId: route.params.productId, governorate });
   const product = getVisibleData(query);
   const loadedProductId = product?.id;
-  const [quantity, setQuantity] = useState(1);
+  const [requestedQuantity, setRequestedQuantity] = useState(route.params.qty ?? 1);
+  const maxQuantity = Math.min(product?.stock ?? 0, LIMITS.lineQuantity);
+  const quantity = Math.max(1, Math.min(requestedQuantity, maxQuantity));
 
   useEffect(() => {
     if (loadedProductId) dispatch(productViewed(loadedProductId));
@@ -55,8 +58,13 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
     >
       <AsyncContent query={query} skeleton={skeleton}>
         {(loadedProduct) => (
-          <ProductDetails product={loadedProduct}>
-            <QuantityRow product={loadedProduct} quantity={quantity} onChange={setQuantity} />
+          <ProductDetails product={loadedProduct} quantity={quantity}>
+            <QuantityRow
+              product={loadedProduct}
+              quantity={quantity}
+              maxQuantity={maxQuantity}
+              onChange={setRequestedQuantity}
+            />
             {isWide && productActions}
           </ProductDetails>
         )}

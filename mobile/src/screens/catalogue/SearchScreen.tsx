@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
 import { isolateText } from '@nahar/shared/text/bidi';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useListSearchSuggestionsQuery } from '../../api/catalogueApi';
 import {
   Card,
@@ -86,6 +87,7 @@ export function SearchScreen() {
 
   function submitSearch(q: string) {
     if (!q) return;
+    Keyboard.dismiss();
     setTypedText(q);
     dispatch(searchSubmitted(q));
     openProducts({ q });

@@ -1,11 +1,11 @@
 import { getEffectivePrice } from '@nahar/shared/catalogue/price';
 import type { ProductCard } from '@nahar/shared/catalogue/types';
 
-/** Returns the price plus the delivery fee, or null when the store does not deliver to the buyer. */
-export function getDeliveredPrice(product: ProductCard): number | null {
-  return product.delivery && getEffectivePrice(product) + product.delivery.feeIqd;
+/** Returns the price of `quantity` units plus the delivery fee, or null when the store does not deliver. */
+export function getDeliveredPrice(product: ProductCard, quantity: number): number | null {
+  return product.delivery && getEffectivePrice(product) * quantity + product.delivery.feeIqd;
 }
 
-export function isOrderable(product: ProductCard): boolean {
-  return product.stock > 0 && product.delivery !== null;
+export function isOrderable(product: ProductCard, quantity: number): boolean {
+  return product.stock >= quantity && product.delivery !== null;
 }

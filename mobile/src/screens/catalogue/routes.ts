@@ -6,7 +6,7 @@ export type CatalogueParams = {
   Home: undefined;
   Products: ProductFilters | undefined;
   Search: Pick<ProductFilters, 'q'> | undefined;
-  Product: { productId: string };
+  Product: { productId: string; qty?: number };
   Compare: undefined;
   Stores: Pick<ProductFilters, 'q' | 'verified' | 'governorate'> | undefined;
   Store: ProductFilters & { storeId: string; section?: 'products' | 'terms' | 'reviews' };
@@ -16,7 +16,7 @@ export const catalogueRoutes = defineRoutes<CatalogueParams>(() => import('./scr
   Home: { path: '', tab: 'Home' },
   Products: { path: 'products', tab: 'Home' },
   Search: { path: 'search', tab: 'Home' },
-  Product: { path: 'products/:productId', tab: 'Home' },
+  Product: { path: 'products/:productId', tab: 'Home', parse: { qty: (text) => parseInt(text, 10) || 1 } },
   Compare: { path: 'compare', tab: 'Home' },
   Stores: { path: 'stores', tab: 'Home' },
   Store: { path: 'stores/:storeId', tab: 'Home' },

@@ -1,26 +1,20 @@
-import type { Governorate } from '@nahar/shared/geography/governorates';
 import { useState } from 'react';
-import { Chip, ChipRow, Dialog, Icon, Pressable, Text, useGovernorateOptions } from '../../../components';
+import { Dialog, Icon, Pressable, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { useCatalogueText } from '../../../i18n/catalogue';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { governorateChosen, selectGovernorate } from '../../../store/preferencesSlice';
+import { useAppSelector } from '../../../store/hooks';
+import { selectGovernorate } from '../../../store/preferencesSlice';
 import { createStyles } from '../../../theme';
+import { DeliverToChips } from './DeliverToChips';
 
 /** Shows and changes the governorate that prices and delivery terms are given for. */
 export function DeliverToButton() {
   const t = useCatalogueText();
   const format = useFormat();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const governorate = useAppSelector(selectGovernorate);
-  const options = [...useGovernorateOptions(), { value: null, label: t('home.anywhere') }];
   const [isOpen, setIsOpen] = useState(false);
-
-  function chooseGovernorate(value: Governorate | null) {
-    dispatch(governorateChosen(value));
-    setIsOpen(false);
-  }
+  const closeDialog = () => setIsOpen(false);
 
   return (
     <>
@@ -33,20 +27,12 @@ export function DeliverToButton() {
         </Text>
         <Icon name="chevron-down" size={16} tone="accent" />
       </Pressable>
-      <Dialog visible={isOpen} title={t('home.chooseGovernorate')} onClose={() => setIsOpen(false)}>
-        <Text variant="small" tone="secondary">
-          {t('home.governorateHint')}
-        </Text>
-        <ChipRow wrap>
-          {options.map(({ value, label }) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={value === governorate}
-              onPress={() => chooseGovernorate(value)}
-            />
-          ))}
-        </ChipRow>
+      <Dialog visible={isOpen} title={t('home.chooseGovernorate')} onClose={closeDialog}>
+        <DeliverToChips
+          hint={t('home.governorateHint')}
+          anywhereLabel={t('home.anywhere')}
+          onChosen={closeDialog}
+        />
       </Dialog>
     </>
   );

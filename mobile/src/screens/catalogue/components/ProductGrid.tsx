@@ -58,7 +58,9 @@ export function ProductGrid({ query, header, empty, replacement, showDeliveredPr
     <VirtualGrid
       data={showsProducts ? items : []}
       keyExtractor={(product) => product.id}
-      renderItem={({ item }) => <ProductTile product={item} showDeliveredPrice={showDeliveredPrice} />}
+      renderItem={({ item }) => (
+        <ProductTile product={item} showDeliveredPrice={showDeliveredPrice} showCompareToggle />
+      )}
       itemDimension={tileWidth}
       ListHeaderComponent={
         <Stack gap="xs" style={styles.section}>

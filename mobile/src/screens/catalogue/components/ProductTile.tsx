@@ -29,9 +29,14 @@ const PICTURE_ASPECT_RATIO = 1.5;
 interface ProductTileProps {
   product: ProductCard;
   showDeliveredPrice?: boolean;
+  showCompareToggle?: boolean;
 }
 
-export const ProductTile = memo(function ProductTile({ product, showDeliveredPrice }: ProductTileProps) {
+export const ProductTile = memo(function ProductTile({
+  product,
+  showDeliveredPrice,
+  showCompareToggle,
+}: ProductTileProps) {
   const t = useCatalogueText();
   const format = useFormat();
   const language = useLanguage();
@@ -39,11 +44,11 @@ export const ProductTile = memo(function ProductTile({ product, showDeliveredPri
   const navigation = useAppNavigation();
   const { isCompared, addToComparison, removeFromComparison } = useComparedProduct(product);
   const priceNote = useSaleUnitNote(product.saleUnit) ?? formatUnitPrice(product, language);
-  const deliveredPrice = showDeliveredPrice ? getDeliveredPrice(product) : null;
+  const deliveredPrice = showDeliveredPrice ? getDeliveredPrice(product, 1) : null;
   const isSoldOut = product.stock === 0;
 
   return (
-    <Card padding="none" gap="none" highlighted={isCompared} style={styles.grow}>
+    <Card padding="none" gap="none" highlighted={showCompareToggle && isCompared} style={styles.grow}>
       <Pressable
         role="link"
         onPress={() => navigation.push('Product', { productId: product.id })}
@@ -82,17 +87,19 @@ export const ProductTile = memo(function ProductTile({ product, showDeliveredPri
           </Row>
         </Stack>
       </Pressable>
-      <Pressable
-        role="checkbox"
-        label={t('compare.toggle', { title: product.title })}
-        aria-checked={isCompared}
-        onPress={isCompared ? removeFromComparison : addToComparison}
-        style={styles.compareTarget}
-      >
-        <View style={[styles.compareDisc, isCompared && styles.checkedCompareDisc]}>
-          <Icon name={isCompared ? 'check' : 'compare-horizontal'} tone={isCompared ? 'onBrand' : 'text'} />
-        </View>
-      </Pressable>
+      {showCompareToggle && (
+        <Pressable
+          role="checkbox"
+          label={t('compare.toggle', { title: product.title })}
+          aria-checked={isCompared}
+          onPress={isCompared ? removeFromComparison : addToComparison}
+          style={styles.compareTarget}
+        >
+          <View style={[styles.compareDisc, isCompared && styles.checkedCompareDisc]}>
+            <Icon name={isCompared ? 'check' : 'compare-horizontal'} tone={isCompared ? 'onBrand' : 'text'} />
+          </View>
+        </Pressable>
+      )}
     </Card>
   );
 });

@@ -53,7 +53,7 @@ function defineCostRow(
     label,
     better: 'lower',
     getText,
-    getScore: (product) => (isOrderable(product) ? getAmount(product) : null),
+    getScore: (product) => (isOrderable(product, 1) ? getAmount(product) : null),
   };
 }
 
@@ -90,8 +90,10 @@ export function useComparisonRows(products: ListedProduct[]): ComparisonRow[] {
       ({ delivery }) => delivery?.feeIqd,
       ({ delivery }) => (delivery ? formatTerms(delivery) : describeDelivery(null, governorate)),
     ),
-    defineCostRow(t('compare.deliveredPrice'), getDeliveredPrice, (product) =>
-      formatAmount(getDeliveredPrice(product)),
+    defineCostRow(
+      t('compare.deliveredPrice'),
+      (product) => getDeliveredPrice(product, 1),
+      (product) => formatAmount(getDeliveredPrice(product, 1)),
     ),
     {
       label: t('compare.storeRating'),

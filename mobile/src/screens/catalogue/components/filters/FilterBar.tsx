@@ -1,9 +1,10 @@
-import { PRODUCT_SORTS, type ProductPage } from '@nahar/shared/catalogue/listing';
+import type { ProductPage } from '@nahar/shared/catalogue/listing';
 import { useState } from 'react';
 import { Icon, Pressable, Row, Select, Text } from '../../../../components';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { createStyles } from '../../../../theme';
 import type { FilterProps } from '../../hooks/useFilterParams';
+import { useSortOptions } from '../../hooks/useSortOptions';
 import { ActiveFilterChips } from './ActiveFilterChips';
 import { FacetChips } from './FacetChips';
 import { FilterDialog } from './FilterDialog';
@@ -19,6 +20,7 @@ export function FilterBar({
   const { filters, onChange } = filterProps;
   const t = useCatalogueText();
   const styles = useStyles();
+  const sortOptions = useSortOptions(filters);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
@@ -34,7 +36,7 @@ export function FilterBar({
             variant="inline"
             icon="swap-vertical"
             label={t('filters.sort')}
-            options={PRODUCT_SORTS.map((value) => ({ value, label: t(`sorts.${value}`) }))}
+            options={sortOptions}
             value={filters.sort ?? 'relevance'}
             onChange={(sort) => onChange({ sort })}
             style={styles.sort}

@@ -1,21 +1,19 @@
 import { UNIT_LABELS } from '@nahar/shared/catalogue/labels';
 import type { ProductFacets } from '@nahar/shared/catalogue/listing';
 import { formatMeasurement } from '@nahar/shared/catalogue/spec-values';
-import {
-  formatWattBand,
-  getWattBands,
-  isWithinWattRange,
-  type WattBand,
-} from '@nahar/shared/catalogue/watt-bands';
+import { getWattBands, isWithinWattRange, type WattBand } from '@nahar/shared/catalogue/watt-bands';
 import { isolateLtr } from '@nahar/shared/text/bidi';
 import { Chip, ChipRow } from '../../../../components';
-import { useCommonText, useLanguage } from '../../../../i18n';
+import { useCommonText, useFormat, useLanguage } from '../../../../i18n';
+import { useCatalogueText } from '../../../../i18n/catalogue';
 import type { FilterProps } from '../../hooks/useFilterParams';
 import { findSelectedBand, getExactWatts, sumCounts } from './refinements';
 
 /** A row of watt bands and, once a band is chosen, a row of the exact wattages within it. Both are descending. */
 export function WattChips({ facets, filters, onChange }: FilterProps & { facets: ProductFacets }) {
-  const t = useCommonText();
+  const common = useCommonText();
+  const t = useCatalogueText();
+  const format = useFormat();
   const language = useLanguage();
   const selectedBand = findSelectedBand(filters);
   const exactWatts = getExactWatts(filters);
@@ -29,6 +27,20 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
     .sort((first, second) => second - first);
   const hasWattFilter = filters.minWatts !== undefined || filters.maxWatts !== undefined;
 
+  const formatWatts = (watts: number) => formatMeasurement(watts, UNIT_LABELS.watt, language);
+
+  function describeBand({ minWatts, maxWatts }: WattBand): string {
+    if (maxWatts === undefined) {
+      // An open band is named by a round number: "12,000 W or more", but "Over 650 W".
+      return minWatts % 10 === 0
+        ? t('filters.orMore', { amount: formatWatts(minWatts) })
+        : t('filters.over', { amount: formatWatts(minWatts - 1) });
+    }
+    if (minWatts === 1) return t('filters.under', { amount: formatWatts(maxWatts + 1) });
+    const range = isolateLtr(`${format.number(minWatts)}–${format.number(maxWatts)}`);
+    return `${range} ${UNIT_LABELS.watt[language]}`;
+  }
+
   function selectRange(range?: Omit<WattBand, 'key'>) {
     onChange({ minWatts: range?.minWatts, maxWatts: range?.maxWatts });
   }
@@ -37,7 +49,7 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
     <>
       <ChipRow>
         <Chip
-          label={t('all')}
+          label={common('all')}
           count={sumCounts(facets.wattBand)}
           selected={!hasWattFilter}
           onPress={selectRange}
@@ -45,7 +57,7 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
         {[...bands].reverse().map((band) => (
           <Chip
             key={band.key}
-            label={`${isolateLtr(formatWattBand(band))} ${UNIT_LABELS.watt[language]}`}
+            label={describeBand(band)}
             count={facets.wattBand[band.key] ?? 0}
             selected={band === selectedBand}
             onPress={() => selectRange(band)}
@@ -57,7 +69,7 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
           {wattages.map((watts) => (
             <Chip
               key={watts}
-              label={formatMeasurement(watts, UNIT_LABELS.watt, language)}
+              label={formatWatts(watts)}
               count={facets.watts[watts] ?? 0}
               selected={watts === exactWatts}
               onPress={() =>

@@ -12,8 +12,8 @@ import {
 import { Carousel } from '../../../../components/carousel/Carousel';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { createStyles, useTheme } from '../../../../theme';
+import { CoursesBanner } from './CoursesBanner';
 import { OfferBanner } from './OfferBanner';
-import { SectionError } from './SectionError';
 
 const BANNER_HEIGHT = 148;
 const MIN_SLIDE_WIDTH = 380;
@@ -59,11 +59,16 @@ function OfferSlides({ offers, height }: { offers: ProductCard[]; height: number
   );
 }
 
+/** Falls back to a banner for the courses when there are no offers. */
 export function OffersCarousel({ query }: { query: AsyncQuery<{ items: ProductCard[] }> }) {
   const height = BANNER_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const offers = getVisibleData(query)?.items;
-  if (!offers) return query.error ? <SectionError query={query} /> : <Skeleton height={height} />;
-  return offers.length > 0 ? <OfferSlides offers={offers} height={height} /> : null;
+  if (!offers) return query.error ? null : <Skeleton height={height} />;
+  return offers.length > 0 ? (
+    <OfferSlides offers={offers} height={height} />
+  ) : (
+    <CoursesBanner height={height} />
+  );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({

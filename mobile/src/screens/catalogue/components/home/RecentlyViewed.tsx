@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { useListProductsByIdsQuery } from '../../../../api/catalogueApi';
-import { Card, HorizontalScroll, SectionTitle, Stack } from '../../../../components';
+import { Card } from '../../../../components';
 import { useCommonText } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { selectHasComparison } from '../../../../store/compareSlice';
@@ -9,9 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { selectGovernorate } from '../../../../store/preferencesSlice';
 import { selectViewedProductIds, viewedProductsCleared } from '../../../../store/recentSlice';
 import { CompareTray } from '../CompareTray';
-import { ProductTile } from '../ProductTile';
-
-const TILE_WIDTH = 168;
+import { ProductRow } from './ProductRow';
 
 export function RecentlyViewed() {
   const common = useCommonText();
@@ -27,25 +24,18 @@ export function RecentlyViewed() {
   if (products.length === 0) return null;
 
   return (
-    <Stack gap="sm">
-      <SectionTitle
+    <>
+      <ProductRow
+        showCompareToggle
         title={t('home.recentlyViewed')}
         action={{ label: common('clear'), icon: 'close', onPress: () => dispatch(viewedProductsCleared()) }}
+        products={products}
       />
-      <HorizontalScroll>
-        {products.map((product) => (
-          <View key={product.id} style={styles.tile}>
-            <ProductTile product={product} />
-          </View>
-        ))}
-      </HorizontalScroll>
       {hasComparison && (
         <Card>
           <CompareTray />
         </Card>
       )}
-    </Stack>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { width: TILE_WIDTH } });

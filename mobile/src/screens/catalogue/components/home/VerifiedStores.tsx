@@ -19,10 +19,9 @@ import { useCommonText } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useDeliveryText } from '../../hooks/useDeliveryText';
-import { SectionError } from './SectionError';
 
 const MAX_STORE_COUNT = 10;
-const CARD_HEIGHT = 60;
+const SKELETON_HEIGHT = 92;
 const MAX_NAME_WIDTH = 200;
 
 export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
@@ -33,11 +32,20 @@ export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
   const stores = getVisibleData(query)?.pages[0]?.items.slice(0, MAX_STORE_COUNT);
   const openDirectory = () => navigation.navigate('Stores');
 
-  function renderStores() {
-    if (!stores) return query.error ? <SectionError query={query} /> : <Skeleton height={CARD_HEIGHT} />;
-    if (stores.length === 0)
-      return <ListRow icon="storefront-outline" title={t('home.allStores')} onPress={openDirectory} />;
+  if (!stores) return query.error ? null : <Skeleton height={SKELETON_HEIGHT} />;
+  if (stores.length === 0) {
     return (
+      <Card>
+        <ListRow icon="storefront-outline" title={t('home.allStores')} onPress={openDirectory} />
+      </Card>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <SectionTitle
+        title={t('home.verifiedStores')}
+        action={{ label: common('seeAll'), onPress: openDirectory }}
+      />
       <HorizontalScroll>
         {stores.map((store) => (
           <Card
@@ -63,16 +71,6 @@ export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
           </Card>
         ))}
       </HorizontalScroll>
-    );
-  }
-
-  return (
-    <Stack gap="sm">
-      <SectionTitle
-        title={t('home.verifiedStores')}
-        action={{ label: common('seeAll'), onPress: openDirectory }}
-      />
-      {renderStores()}
     </Stack>
   );
 }

@@ -10,8 +10,15 @@ import { ProductSummary } from './ProductSummary';
 import { SameItemOffers } from './SameItemOffers';
 import { SellerCard } from './SellerCard';
 
-/** One column on a phone and two on a wide screen. `children` are the purchase controls. */
-export function ProductDetails({ product, children }: { product: ProductDetail; children: ReactNode }) {
+interface ProductDetailsProps {
+  product: ProductDetail;
+  quantity: number;
+  /** The purchase controls. */
+  children: ReactNode;
+}
+
+/** One column on a phone and two on a wide screen. */
+export function ProductDetails({ product, quantity, children }: ProductDetailsProps) {
   const t = useCatalogueText();
   const isWide = useIsWide();
   const specRows = useProductSpecRows()(product).map(({ label, text }) => ({ label, value: text }));
@@ -21,7 +28,7 @@ export function ProductDetails({ product, children }: { product: ProductDetail; 
       <ProductSummary product={product} />
       {children}
       <SellerCard product={product} />
-      <SameItemOffers product={product} />
+      <SameItemOffers product={product} quantity={quantity} />
     </>
   );
   const specifications = (

@@ -1,6 +1,5 @@
 import { getEffectivePrice } from '@nahar/shared/catalogue/price';
 import type { Product } from '@nahar/shared/catalogue/types';
-import { LIMITS } from '@nahar/shared/limits';
 import { Price, QuantityStepper, Row, Stack, Text } from '../../../../components';
 import { useCommonText } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
@@ -10,10 +9,11 @@ import { useAppSelector } from '../../../../store/hooks';
 interface QuantityRowProps {
   product: Product;
   quantity: number;
+  maxQuantity: number;
   onChange: (quantity: number) => void;
 }
 
-export function QuantityRow({ product, quantity, onChange }: QuantityRowProps) {
+export function QuantityRow({ product, quantity, maxQuantity, onChange }: QuantityRowProps) {
   const common = useCommonText();
   const t = useCatalogueText();
   const cartQuantity = useAppSelector((state) => selectCartQuantity(state, product.id));
@@ -33,11 +33,7 @@ export function QuantityRow({ product, quantity, onChange }: QuantityRowProps) {
           </Text>
         )}
       </Stack>
-      <QuantityStepper
-        value={quantity}
-        max={Math.min(product.stock, LIMITS.lineQuantity)}
-        onChange={onChange}
-      />
+      <QuantityStepper value={quantity} max={maxQuantity} onChange={onChange} />
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import type { ProductCard, ProductDetail } from '@nahar/shared/catalogue/types';
 import {
   Badge,
   Card,
+  Grid,
   HorizontalScroll,
   Price,
   Row,
@@ -21,33 +22,40 @@ import { getDeliveredPrice, isOrderable } from '../../deliveredPrice';
 import { DeliveryLine } from '../DeliveryLine';
 
 const MIN_CARD_WIDTH = 124;
-const MAX_CARD_WIDTH = 220;
+const MIN_GRID_CARD_WIDTH = 150;
+const MAX_CARD_WIDTH = 240;
 
-function getOfferTotal(offer: ProductCard): number {
-  return getDeliveredPrice(offer) ?? getEffectivePrice(offer);
+function getOfferTotal(offer: ProductCard, quantity: number): number {
+  return getDeliveredPrice(offer, quantity) ?? getEffectivePrice(offer) * quantity;
 }
 
-function compareOffers(first: ProductCard, second: ProductCard): number {
-  return (
-    Number(isOrderable(second)) - Number(isOrderable(first)) || getOfferTotal(first) - getOfferTotal(second)
+/** Sorts the orderable offers first, then by total. Equal offers keep their order. */
+function rankOffers(offers: ProductCard[], quantity: number): ProductCard[] {
+  return [...offers].sort(
+    (first, second) =>
+      Number(isOrderable(second, quantity)) - Number(isOrderable(first, quantity)) ||
+      getOfferTotal(first, quantity) - getOfferTotal(second, quantity),
   );
 }
 
 interface OfferCardProps {
   offer: ProductCard;
+  quantity: number;
   isCurrent: boolean;
   isCheapest: boolean;
 }
 
-function OfferCard({ offer, isCurrent, isCheapest }: OfferCardProps) {
+function OfferCard({ offer, quantity, isCurrent, isCheapest }: OfferCardProps) {
   const t = useCatalogueText();
   const format = useFormat();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const governorate = useAppSelector(selectGovernorate);
+  const params = { productId: offer.id, qty: quantity > 1 ? quantity : undefined };
+  const stockUnits = t(`units.${offer.saleUnit}`, { count: offer.stock });
   const linkProps = isCurrent
     ? {}
-    : ({ role: 'link', onPress: () => navigation.push('Product', { productId: offer.id }) } as const);
+    : ({ role: 'link', onPress: () => navigation.push('Product', params) } as const);
 
   return (
     <Card padding="sm" gap="none" highlighted={isCurrent} {...linkProps} style={styles.card}>
@@ -59,46 +67,50 @@ function OfferCard({ offer, isCurrent, isCheapest }: OfferCardProps) {
         />
         {isCheapest && <Badge tone="success" label={t('product.cheapest')} />}
       </Row>
-      <Price amountIqd={getOfferTotal(offer)} tone={isOrderable(offer) ? 'text' : 'muted'} />
+      <Price
+        amountIqd={getOfferTotal(offer, quantity)}
+        tone={isOrderable(offer, quantity) ? 'text' : 'muted'}
+      />
       {offer.delivery ? (
         <Text variant="caption" tone="muted">
-          {`${format.number(getEffectivePrice(offer))} + ${format.number(offer.delivery.feeIqd)}`}
+          {`${format.number(getEffectivePrice(offer) * quantity)} + ${format.number(offer.delivery.feeIqd)}`}
         </Text>
       ) : (
         <DeliveryLine terms={null} governorate={governorate} />
       )}
-      {offer.stock === 0 && (
+      {offer.stock < quantity && (
         <Text variant="caption" tone="error">
-          {t('product.soldOut')}
+          {offer.stock === 0 ? t('product.soldOut') : t('product.lowStock', { units: stockUnits })}
         </Text>
       )}
     </Card>
   );
 }
 
-/** This product among the other stores' offers for the same model, ranked by price plus delivery. */
-export function SameItemOffers({ product }: { product: ProductDetail }) {
+/** This product among the other stores' offers for the same model, ranked by the delivered price of `quantity`. */
+export function SameItemOffers({ product, quantity }: { product: ProductDetail; quantity: number }) {
   const t = useCatalogueText();
   const isWide = useIsWide();
   if (product.sameModel.length === 0) return null;
 
-  const cards = [product, ...product.sameModel]
-    .sort(compareOffers)
-    .map((offer) => (
-      <OfferCard
-        key={offer.id}
-        offer={offer}
-        isCurrent={offer.id === product.id}
-        isCheapest={offer.id === product.cheapestProductId}
-      />
-    ));
+  const units = t(`units.${product.saleUnit}`, { count: quantity });
+  const hint = quantity > 1 ? t('product.sameItemQuantityHint', { units }) : t('product.sameItemHint');
+  const cards = rankOffers([product, ...product.sameModel], quantity).map((offer, index) => (
+    <OfferCard
+      key={offer.id}
+      offer={offer}
+      quantity={quantity}
+      isCurrent={offer.id === product.id}
+      isCheapest={index === 0 && isOrderable(offer, quantity)}
+    />
+  ));
   return (
     <Stack role="group" aria-label={t('product.sameItem')} gap="sm">
-      <SectionTitle title={t('product.sameItem')} hint={t('product.sameItemHint')} />
+      <SectionTitle title={t('product.sameItem')} hint={hint} />
       {isWide ? (
-        <Row wrap align="stretch">
+        <Grid minItemWidth={MIN_GRID_CARD_WIDTH} gap="sm">
           {cards}
-        </Row>
+        </Grid>
       ) : (
         <HorizontalScroll>{cards}</HorizontalScroll>
       )}
@@ -107,6 +119,6 @@ export function SameItemOffers({ product }: { product: ProductDetail }) {
 }
 
 const useStyles = createStyles(({ spacing, radius }) => ({
-  card: { minWidth: MIN_CARD_WIDTH, maxWidth: MAX_CARD_WIDTH, borderRadius: radius.md },
+  card: { flexGrow: 1, minWidth: MIN_CARD_WIDTH, maxWidth: MAX_CARD_WIDTH, borderRadius: radius.md },
   heading: { minHeight: spacing.xxl },
 }));
