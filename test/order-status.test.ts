@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { readPdfText } from '../server/test/reports/report-fixtures';
+import { createCheckoutBody, sendCheckout } from '../server/test/support/factories';
 import { downloadByClick, getButton, getGroup, waitForStatus, waitForTotal } from './support/ordering-page';
 import { waitForText } from './support/page-checks';
 import { useBrowser } from './support/use-browser';
@@ -174,4 +175,19 @@ test("ordering again fills the cart at today's price", async () => {
   await waitForText(page, 'The price rose from 150,000 IQD to 160,000 IQD');
   await waitForTotal(page, '330,000');
   expect(page.consoleErrors).toEqual([]);
+});
+
+test('an order card shows the line with the highest total', async () => {
+  const store = await server.createStore();
+  const buyer = await server.createUser();
+  const lines = [
+    [await server.createProduct(store, { title: 'Connector', priceIqd: 12_000 }), 1],
+    [await server.createProduct(store, { title: 'Panel', priceIqd: 150_000 }), 8],
+    [await server.createProduct(store, { title: 'Inverter', priceIqd: 850_000 }), 1],
+  ];
+  await sendCheckout(buyer, await createCheckoutBody(buyer, lines));
+
+  const page = await openPage({ user: buyer, path: '/orders', language: 'en' });
+
+  expect(await page.getByRole('button', { name: /^Order \d/ }).innerText()).toMatch(/Panel\s+Quantity 8/);
 });

@@ -13,7 +13,7 @@ export const useCartToastText = defineTranslations('cartToasts', {
     added: 'أُضيف إلى سلتك',
     addedInPart: 'أضفنا المتوفر حالياً. راجع الكميات في سلتك.',
     noStock: 'لا تتوفر كمية إضافية حالياً.',
-    cartFull: 'تتسع السلة لـ {{max}} منتج مختلف. اطلب بعضها أو احذفه أولاً.',
+    cartFull: 'تتسع السلة لـ {{max}} منتج مختلف. اطلب بعضها أو أزله أولاً.',
     viewCart: 'عرض السلة',
     checkoutRecovered: 'الطلب الذي أرسلته وصل إلى المتجر، وتجده في طلباتك.',
   },

@@ -42,7 +42,7 @@ export function CartLineEditor({ line }: { line: CartLine }) {
               <Text
                 variant="caption"
                 tone="muted"
-              >{`/ ${format.localized(SALE_UNIT_LABELS[saleUnit])}`}</Text>
+              >{`/ ${format.localized(SALE_UNIT_LABELS[saleUnit]).toLowerCase()}`}</Text>
             </Row>
           </Stack>
         </Row>

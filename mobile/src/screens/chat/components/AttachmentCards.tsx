@@ -5,6 +5,7 @@ import { useCommonText } from '../../../i18n';
 import { useChatText } from '../../../i18n/chat';
 import { createStyles } from '../../../theme';
 import { OrderStatusBadge } from '../../orders/components/OrderStatusBadge';
+import { sortItemsByTotal } from '../../orders/sortItemsByTotal';
 
 const MAX_THUMBNAIL_COUNT = 2;
 
@@ -38,7 +39,7 @@ interface OrderAttachmentCardProps {
 }
 
 export function OrderAttachmentCard({ order, onOpen }: OrderAttachmentCardProps) {
-  const { items } = order;
+  const items = sortItemsByTotal(order.items);
   const common = useCommonText();
   const t = useChatText();
   const styles = useStyles();

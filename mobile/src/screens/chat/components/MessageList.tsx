@@ -2,8 +2,8 @@ import type { Conversation, Message } from '@nahar/shared/chat/types';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useLoadOlderMessagesMutation } from '../../../api/threadApi';
-import { AsyncContent, Banner, IconButton, SkeletonList, Spinner, Stack } from '../../../components';
-import { useCommonText, useErrorMessage } from '../../../i18n';
+import { AsyncContent, IconButton, SkeletonList, Spinner, Stack } from '../../../components';
+import { RetryBanner } from '../../../components/feedback/RetryBanner';
 import { useChatText } from '../../../i18n/chat';
 import type { OutgoingMessage } from '../../../store/chatDraftsSlice';
 import { createStyles } from '../../../theme';
@@ -23,18 +23,6 @@ export function ThreadSkeleton() {
     <Stack flex justify="end" padding="lg">
       <SkeletonList count={3} height={56} />
     </Stack>
-  );
-}
-
-function RetryBanner({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const common = useCommonText();
-  const getErrorMessage = useErrorMessage();
-  return (
-    <Banner
-      tone="error"
-      message={getErrorMessage(error)}
-      action={{ label: common('retry'), onPress: onRetry }}
-    />
   );
 }
 

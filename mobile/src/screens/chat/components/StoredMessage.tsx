@@ -1,5 +1,6 @@
 import type { Message, OrderAttachment } from '@nahar/shared/chat/types';
 import { getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Icon, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
@@ -14,7 +15,12 @@ interface StoredMessageProps {
 }
 
 /** A message that the server holds, under a divider when it is the first of its day. */
-export function StoredMessage({ message, previousMessage, isOwn, onOpenOrder }: StoredMessageProps) {
+export const StoredMessage = memo(function StoredMessage({
+  message,
+  previousMessage,
+  isOwn,
+  onOpenOrder,
+}: StoredMessageProps) {
   const { automatic, read, createdAt } = message;
   const t = useChatText();
   const format = useFormat();
@@ -44,7 +50,7 @@ export function StoredMessage({ message, previousMessage, isOwn, onOpenOrder }: 
       <Bubble content={message} isOwn={isOwn} footer={footer} onOpenOrder={onOpenOrder} />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dayDivider: { alignSelf: 'center' },

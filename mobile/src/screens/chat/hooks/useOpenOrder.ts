@@ -1,5 +1,6 @@
 import type { Conversation, OrderAttachment } from '@nahar/shared/chat/types';
 import { useLinkTo } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useListMembershipsQuery } from '../../../api/accountApi';
 
 /** Returns a function that opens an order in the viewer's role; undefined for staff without that permission. */
@@ -16,5 +17,9 @@ export function useOpenOrder({ type, side, buyerId, storeId }: Conversation) {
   }
 
   const ordersPath = getOrdersPath();
-  return ordersPath ? (order: OrderAttachment) => linkTo(`${ordersPath}/${order.id}`) : undefined;
+  const openOrder = useCallback(
+    (order: OrderAttachment) => linkTo(`${ordersPath}/${order.id}`),
+    [linkTo, ordersPath],
+  );
+  return ordersPath ? openOrder : undefined;
 }

@@ -1,5 +1,5 @@
 import type { Order, OrderItem } from '@nahar/shared/orders/types';
-import { Banner, Card, Divider, Pressable, StoreAvatar } from '../../../components';
+import { Banner, Card, Divider, ListRow, Pressable, StoreAvatar } from '../../../components';
 import { useOrdersText } from '../../../i18n/orders';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTheme } from '../../../theme';
@@ -46,6 +46,16 @@ export function BuyerOrderDetail({ order, isBuyer }: { order: Order; isBuyer: bo
         <Divider />
         <AddressRow address={order.address} phone={order.phone} note={order.note} />
       </Card>
+      {isBuyer && (
+        <Card>
+          <ListRow
+            icon="headset"
+            title={t('support.title')}
+            subtitle={t('support.message')}
+            onPress={() => navigation.navigate('NewConversation', { orderId: order.id })}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Icon, Pressable, Row, Stack, StatusCard, Text, type IconName } from '..
 import { useOrdersText } from '../../../i18n/orders';
 import { useTheme } from '../../../theme';
 import { useOrderFormat } from '../hooks/useOrderFormat';
+import { sortItemsByTotal } from '../sortItemsByTotal';
 import { OrderItemRow } from './OrderItemRow';
 
 interface OrderCardProps {
@@ -20,8 +21,8 @@ export function OrderCard({ order, counterparty, time, onPress, children }: Orde
   const format = useOrderFormat();
   const { statusColors } = useTheme();
   const title = t('orderNumber', { number: order.number });
-  const [firstItem, ...otherItems] = order.items;
-  const moreItemsLabel = otherItems.length > 0 ? ` ${t('moreItems', { count: otherItems.length })}` : '';
+  const [mainItem, ...otherItems] = sortItemsByTotal(order.items);
+  const moreItemsLabel = otherItems.length > 0 ? ` · ${t('moreItems', { count: otherItems.length })}` : '';
 
   return (
     <StatusCard label={title} color={statusColors[order.status]} statusLabel={format.status(order.status)}>
@@ -37,11 +38,12 @@ export function OrderCard({ order, counterparty, time, onPress, children }: Orde
               {counterparty.label}
             </Text>
           </Row>
-          {firstItem && (
+          {mainItem && (
             <OrderItemRow
-              item={firstItem}
-              caption={t('quantity', { qty: format.number(firstItem.qty) }) + moreItemsLabel}
+              item={mainItem}
+              caption={t('quantity', { qty: format.number(mainItem.qty) }) + moreItemsLabel}
               amountIqd={order.totalIqd}
+              maxTitleLines={2}
             />
           )}
         </Stack>

@@ -13,9 +13,15 @@ interface OrderItemRowProps {
   caption?: string;
   /** Defaults to the line's total. */
   amountIqd?: number;
+  maxTitleLines?: number;
 }
 
-export function OrderItemRow({ item, caption, amountIqd = item.qty * item.unitPriceIqd }: OrderItemRowProps) {
+export function OrderItemRow({
+  item,
+  caption,
+  amountIqd = item.qty * item.unitPriceIqd,
+  maxTitleLines,
+}: OrderItemRowProps) {
   const format = useFormat();
   const { sizes } = useTheme();
   return (
@@ -23,7 +29,7 @@ export function OrderItemRow({ item, caption, amountIqd = item.qty * item.unitPr
       <ProductImage photo={item.photo} category={item.category} size={sizes.touchTarget} />
       <Row flex wrap gap="xs" justify="end">
         <Stack gap="none" style={styles.title}>
-          <Text variant="label" numberOfLines={2} userText>
+          <Text variant="label" numberOfLines={maxTitleLines} userText>
             {item.title}
           </Text>
           <Text variant="caption" tone="muted">
