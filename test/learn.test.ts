@@ -40,7 +40,7 @@ test('acceptance 11: offline course', async () => {
   await clickButton(page, 'Start the course');
 
   for (const lesson of course.lessons) {
-    if (lesson !== firstLesson) await clickButton(page, 'Next lesson');
+    if (lesson !== firstLesson) await clickButton(page, 'Done, continue');
     await page.getByRole('heading', { name: lesson.title }).waitFor();
     await expect.poll(() => getDiagramWidth(page)).toBe(1200);
   }
@@ -61,7 +61,7 @@ test("a guest's progress merges into the account at sign-in", async () => {
   const user = await server.createUser();
   await user.patch('/me/lesson-progress', { changes: [{ lessonId: secondLesson.id, done: true }] });
   const page = await openLesson(firstLesson, { viewport: 'wide' });
-  await clickButton(page, 'Mark as done');
+  await clickButton(page, 'Done, continue');
 
   await getVisibleText(page, 'Profile', { exact: true }).click();
   await clickButton(page, 'Sign in');
@@ -79,7 +79,7 @@ test('a lesson marked done offline is saved on reconnect', async () => {
   await page.setOffline(true);
   await Promise.all([
     page.waitForEvent('requestfailed', (request) => request.method() === 'PATCH'),
-    clickButton(page, 'Mark as done'),
+    clickButton(page, 'Done, continue'),
   ]);
 
   await page.setOffline(false);

@@ -17,7 +17,6 @@ test('a guest turns amperes into a kit in the cart', async () => {
   await page.getByRole('textbox', { name: 'Night load' }).fill('٣');
 
   await page.getByRole('button', { name: 'Add the kit to the cart' }).click();
-  await page.getByRole('button', { name: 'In your cart' }).click();
 
   await page.waitForURL('/cart');
   const quantities = page.getByRole('textbox', { name: 'Quantity' });

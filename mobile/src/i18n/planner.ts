@@ -102,7 +102,7 @@ export const usePlannerText = defineTranslations('planner', {
     subtitle: '{{governorate}} · {{hours}} ساعة شمس يومياً',
     changeGovernorate: 'تغيير المحافظة',
     governorateTitle: 'أين ستنصب المنظومة؟',
-    governorateHint: 'المحافظة تحدد ساعات الشمس والمتاجر التي توصل إليك.',
+    governorateHint: 'المحافظة تحدد ساعات الشمس والمتاجر التي توصّل إليك.',
     mode: { label: 'كيف تريد أن تُدخل استهلاكك؟', amperes: 'بالأمبير', appliances: 'بالأجهزة' },
     fields: {
       dayAmps: 'حمل النهار',
@@ -183,7 +183,7 @@ export const usePlannerText = defineTranslations('planner', {
       hints: {
         acVolts: 'به نحوّل الأمبير إلى واط.',
         loadMarginPercent: 'احتياط لأجهزة تضيفها لاحقاً.',
-        performancePercent: 'ما يبقى بعد الحر والغبار والأسلاك. أنزلها إذا كان السطح مغبراً أو عليه ظل.',
+        performancePercent: 'ما يبقى بعد الحر والغبار والكيبلات. أنزلها إذا كان السطح مغبراً أو عليه ظل.',
         batteryEfficiencyPercent: 'ما يعود إليك من الطاقة التي تخزنها.',
         lithiumDischargePercent: 'الجزء الذي تستعمله من البطارية كل ليلة.',
         leadAcidDischargePercent: 'تجاوز النصف يقصّر عمرها كثيراً.',

@@ -3,22 +3,35 @@ import { useLearnText } from '../../../i18n/learn';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { lessonMarked, selectDoneByLessonId } from '../../../store/lessonProgressSlice';
 
-/** Marking the lesson done is the primary action until it is done; `nextAction` is after that. */
+/** The primary button always leads to `nextAction`, and first marks an unfinished lesson done. */
 export function LessonFooter({ lessonId, nextAction }: { lessonId: string; nextAction: Action }) {
   const t = useLearnText();
   const dispatch = useAppDispatch();
   const isDone = useAppSelector(selectDoneByLessonId)[lessonId];
+
+  function completeLesson() {
+    dispatch(lessonMarked({ lessonId, done: true }));
+    nextAction.onPress();
+  }
+
+  if (!isDone) {
+    return (
+      <Row>
+        <Button flex icon="check" label={t('markDone')} onPress={completeLesson} />
+        <Button variant="secondary" label={t('skip')} onPress={nextAction.onPress} />
+      </Row>
+    );
+  }
   return (
     <Row>
+      <Button flex {...nextAction} />
       <Button
-        flex
-        variant={isDone ? 'secondary' : 'primary'}
-        icon={isDone ? 'check-circle' : 'check'}
-        label={t(isDone ? 'done' : 'markDone')}
-        accessibilityLabel={t(isDone ? 'markNotDone' : 'markDone')}
-        onPress={() => dispatch(lessonMarked({ lessonId, done: !isDone }))}
+        variant="secondary"
+        icon="check-circle"
+        label={t('done')}
+        accessibilityLabel={t('markNotDone')}
+        onPress={() => dispatch(lessonMarked({ lessonId, done: false }))}
       />
-      <Button flex variant={isDone ? 'primary' : 'secondary'} {...nextAction} />
     </Row>
   );
 }

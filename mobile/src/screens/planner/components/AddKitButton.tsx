@@ -8,11 +8,11 @@ import { useAppSelector } from '../../../store/hooks';
 import { useAddToCart } from '../../cart/hooks/useAddToCart';
 import { listKitLines } from '../kitLines';
 
-/** Adds only the units that the cart lacks, so a second tap cannot double the kit. */
+/** Adds the kit and opens the cart. Only the units that the cart lacks are added, so a kit is never doubled. */
 export function AddKitButton({ kit, label, variant }: Pick<ButtonProps, 'label' | 'variant'> & { kit: Kit }) {
   const t = useKitsText();
   const navigation = useAppNavigation();
-  const addToCart = useAddToCart();
+  const addToCart = useAddToCart({ opensCart: true });
   const lines = listKitLines(kit);
   const cartQuantities = useAppSelector(
     (state) => lines.map(({ product }) => selectCartQuantity(state, product.id)),

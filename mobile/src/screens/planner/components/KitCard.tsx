@@ -93,7 +93,7 @@ export function KitCard({ kit, governorate, savingIqd }: KitCardProps) {
   const panelLabel = t('panels', { count: panel.qty, watts: kit.arrayWatts / panel.qty });
   const batteryLabel = t('batteries', {
     count: battery.qty,
-    type: format.localized(BATTERY_TYPE_LABELS[batteryType]),
+    type: format.localized(BATTERY_TYPE_LABELS[batteryType]).toLowerCase(),
     energy: formatKwh(kit.batteryWh),
   });
   const inverterLabel = t('inverter', { volts, power: formatKw(inverter.product.watts ?? 0) });
