@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { resolveServerUrl } from '../config/serverUrl';
 import type { RouteDefinition } from './defineRoutes';
 import { STACK_ROUTES, TAB_ROUTES } from './routes';
@@ -22,6 +22,8 @@ export function createLinking(): LinkingOptions<ParamListBase> {
   };
   return {
     prefixes: [createURL('/'), resolveServerUrl('/')],
+    // The default has a 150 ms timeout, which drops the link during a slow phone's cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     // The library derives nested paths from a static param list, and these come from the route definitions.
     config: config as LinkingOptions<ParamListBase>['config'],
     getStateFromPath(path, options) {
