@@ -1,5 +1,4 @@
-import { getEffectivePrice } from '@nahar/shared/catalogue/price';
-import type { ListedProduct, ProductCard, ProductDetail } from '@nahar/shared/catalogue/types';
+import type { ListedProduct, ProductDetail } from '@nahar/shared/catalogue/types';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { sql, type RawBuilder } from 'kysely';
 import { createNotFoundError } from '../platform/api-error';
@@ -13,18 +12,12 @@ const SAME_MODEL_COUNT = 12;
 const ALL_LISTINGS = buildListingSource({});
 const ALL_LISTINGS_WITH_STORES = buildListingSource({}, STORES_JOIN);
 
-interface ProductDetailRow {
-  product: ListedProduct;
-  bestOtherOffer: ProductCard | null;
-  sameModelJson: string;
-}
-
 /** Selects the ranked cards of other stores' offers for the item of the outer query's `viewed` listing. */
 function buildSameModelQuery(governorate: Governorate | undefined): RawBuilder<unknown> {
   return sql`
-    select array_agg(
+    select json_agg(
       ${buildCardJson(governorate)} order by offers.orderable desc, offers.delivered_price, offers.id
-    ) as cards
+    )
     from (
       select
         listings.id,
@@ -40,40 +33,25 @@ function buildSameModelQuery(governorate: Governorate | undefined): RawBuilder<u
   `;
 }
 
-/** Returns Infinity for an offer that is sold out or not deliverable. */
-function getDeliveredPrice(offer: ProductCard): number {
-  return offer.stock > 0 && offer.delivery ? getEffectivePrice(offer) + offer.delivery.feeIqd : Infinity;
-}
-
-/** A tie goes to the viewed product. */
-function findCheapestProductId({ product, bestOtherOffer }: ProductDetailRow): string | null {
-  if (!bestOtherOffer) return null;
-  const cheapest = getDeliveredPrice(bestOtherOffer) < getDeliveredPrice(product) ? bestOtherOffer : product;
-  return Number.isFinite(getDeliveredPrice(cheapest)) ? cheapest.id : null;
-}
-
 /** Returns a `ProductDetail` as JSON text. */
 export async function getProductDetailJson(
   { database }: ServerContext,
   productId: string,
   governorate: Governorate | undefined,
 ): Promise<string> {
-  const { rows } = await sql<ProductDetailRow>`
+  const { rows } = await sql<{ product: ListedProduct; sameModelJson: string }>`
     select
       ${buildListedProductJson(governorate)} as product,
-      same_model.cards[1] as best_other_offer,
-      coalesce(array_to_json(same_model.cards)::text, '[]') as same_model_json
+      coalesce((${buildSameModelQuery(governorate)})::text, '[]') as same_model_json
     from (
       select listings.id, listings.store_id, listings.item_key from ${ALL_LISTINGS} and listings.id = ${productId}
     ) as viewed
     join products on products.id = viewed.id
     join stores on stores.id = products.store_id
-    cross join lateral (${buildSameModelQuery(governorate)}) as same_model
   `.execute(database);
   const [row] = rows;
   if (!row) throw createNotFoundError('Product');
-  const fields = { ...row.product, cheapestProductId: findCheapestProductId(row) };
-  return serializeWithJson<ProductDetail, 'sameModel'>(fields, 'sameModel', row.sameModelJson);
+  return serializeWithJson<ProductDetail, 'sameModel'>(row.product, 'sameModel', row.sameModelJson);
 }
 
 /** Returns the listed products among `productIds`, in that order. */

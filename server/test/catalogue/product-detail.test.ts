@@ -46,7 +46,7 @@ test('another category or sale unit is another item', async () => {
 test('an empty model key matches nothing', async () => {
   const product = await createOffer({ modelKey: ' - ' });
   await createOffer({ modelKey: '-' });
-  expect(await getDetail(product)).toMatchObject({ sameModel: [], cheapestProductId: null });
+  expect((await getDetail(product)).sameModel).toEqual([]);
 });
 
 test("the store's own listings and unapproved stores' are not other offers", async () => {
@@ -65,19 +65,20 @@ test('offers are ranked by effective price plus delivery', async () => {
     { deliveryOverrides: { basra: { feeIqd: 60_000, days: null } } },
   );
   const discounted = await createOffer({ modelKey, priceIqd: 190_000, offerPriceIqd: 120_000 });
-  const { sameModel, cheapestProductId } = await getDetail(product);
-  expect([getIds(sameModel), cheapestProductId]).toEqual([getIds([discounted, highFee]), discounted.id]);
+  expect(getIds((await getDetail(product)).sameModel)).toEqual(getIds([discounted, highFee]));
 });
 
-test('a sold-out or undeliverable offer is shown but is never the cheapest', async () => {
+test('a sold-out or undeliverable offer comes after a costlier one that can be ordered', async () => {
   const modelKey = 'CHEAP-1';
   const product = await createOffer({ modelKey, priceIqd: 200_000 });
   await createOffer({ modelKey, priceIqd: 100_000, stock: 0 });
   await createOffer({ modelKey, priceIqd: 110_000 }, { governorates: ['erbil'] });
-  expect(await getDetail(product)).toMatchObject({
-    sameModel: [{ stock: 0 }, { delivery: null }],
-    cheapestProductId: product.id,
-  });
+  const orderable = await createOffer({ modelKey, priceIqd: 190_000 });
+  expect((await getDetail(product)).sameModel).toMatchObject([
+    { id: orderable.id },
+    { stock: 0 },
+    { delivery: null },
+  ]);
 });
 
 test('products by ids keep the requested order and omit unlisted ones', async () => {

@@ -25,6 +25,7 @@ const PRODUCTS_BY_SKU = {
   },
   dyness: { category: 'battery', title: 'Dyness wall battery', capacityAh: 100, specs: { volts: 51.2 } },
   epever: { category: 'controller', title: 'منظّم EPEVER Tracer', specs: { amps: 60 } },
+  cable: { category: 'cable', title: 'واير أحمر', specs: { crossSection: 4 } },
   frame: { category: 'accessory', title: 'هيكل ألمنيوم لتثبيت الألواح' },
   board: { category: 'accessory', title: 'لوحة حماية كبرى' },
   archived: { category: 'accessory', title: 'مضخة غاطسة', active: false },
@@ -70,6 +71,17 @@ describe('matching', () => {
     ['kilowatt-hours', '5.12kWh', ['dyness']],
   ])('finds by %s: %s', async (_, q, expectedSkus) => {
     expect((await searchSkus(q)).toSorted()).toEqual(expectedSkus);
+  });
+
+  test.each([
+    ['4mm2', 'cable'],
+    ['4 ملم²', 'cable'],
+    ['5.0 kw انفرتر', 'growatt'],
+    ['5.000 واط', 'growatt'],
+    ['انفرتر 5 كيلووات', 'growatt'],
+    ['200 امبير ساعة', 'ritar'],
+  ])('reads the capacity %s', async (q, expectedSku) => {
+    expect(await searchSkus(q)).toEqual([expectedSku]);
   });
 
   test('every word must match', async () => {

@@ -49,8 +49,6 @@ export interface ListedProduct extends Product, ProductCard {}
 export interface ProductDetail extends ListedProduct {
   /** Other stores' offers: those that can be ordered first, then by price plus delivery. */
   sameModel: ProductCard[];
-  /** The cheapest in-stock, deliverable offer among this product and `sameModel`; null without other offers. */
-  cheapestProductId: string | null;
 }
 
 /** A product as its store sees it. */

@@ -1,4 +1,3 @@
-import { formatNumber } from '../text/numbers';
 import type { Category } from './types';
 
 /** Bounds are inclusive, and are passed to `GET /products` as they are. The last band has no upper bound. */
@@ -27,11 +26,4 @@ export function getWattBands(category: Category | undefined): WattBand[] {
 
 export function isWithinWattRange(watts: number, range: { minWatts?: number; maxWatts?: number }): boolean {
   return watts >= (range.minWatts ?? 0) && watts <= (range.maxWatts ?? Infinity);
-}
-
-/** Returns `550–650` or `651+`, without the unit. Isolate it left to right inside Arabic text. */
-export function formatWattBand({ minWatts, maxWatts }: WattBand): string {
-  return maxWatts === undefined
-    ? `${formatNumber(minWatts)}+`
-    : `${formatNumber(minWatts)}–${formatNumber(maxWatts)}`;
 }

@@ -39,10 +39,23 @@ const OTHER_SPELLINGS = {
 export const UNIT_SPELLINGS = {
   watt: ['واط', 'وات', 'w', 'wp', 'watts'],
   // Shoppers say "kilo" for both kW and kWh, and "amp" for both A and Ah.
-  kilowatt: ['كيلو', 'كيلوواط', 'كيلو واط', 'كيلو وات', 'k', 'kw', 'kwh', 'kva'],
-  amp: ['أمبير', 'a', 'ah', 'amps'],
+  kilowatt: [
+    'كيلو',
+    'كيلوواط',
+    'كيلو واط',
+    'كيلو وات',
+    'كيلووات',
+    'كيلو واط ساعة',
+    'كيلو وات ساعة',
+    'كيلوواط ساعة',
+    'k',
+    'kw',
+    'kwh',
+    'kva',
+  ],
+  amp: ['أمبير', 'أمبير ساعة', 'a', 'ah', 'amps'],
   volt: ['فولت', 'v', 'volts'],
-  millimetre: ['ملم', 'مم', 'ملي', 'mm'],
+  millimetre: ['ملم', 'ملم مربع', 'مم', 'ملي', 'mm'],
 };
 
 const BRAND_SPELLINGS = {
