@@ -18,7 +18,7 @@ export interface SelectMenuProps {
 export default function SelectMenu({ label, options, selectedIndex, onSelect, onClose }: SelectMenuProps) {
   return (
     <Dialog visible title={label} onClose={onClose}>
-      <Stack gap="none">
+      <Stack gap="xs">
         {options.map((option, index) => (
           <SelectMenuRow
             key={index}

@@ -39,6 +39,7 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
+    backgroundColor: colors.raised,
   },
   selectedRow: { backgroundColor: colors.divider },
 }));
