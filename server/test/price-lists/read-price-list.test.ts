@@ -197,6 +197,12 @@ describe('workbooks', () => {
   });
 });
 
+test('a category and a chemistry take the spellings that search knows', async () => {
+  expect(getValues(await readText('sku,category,batteryType\nA-1,باتري,انبوبيه'))).toEqual([
+    { sku: 'A-1', category: 'battery', batteryType: 'lead_acid' },
+  ]);
+});
+
 describe('a column headed "النوع"', () => {
   test('is the category', async () => {
     expect(getValues(await readText('sku,النوع\nA-1,بطارية'))).toEqual([{ sku: 'A-1', category: 'battery' }]);

@@ -1,6 +1,7 @@
 // The names that stores' own lists use, beyond the API's names and the app's labels.
 import type { LocalizedText } from '@nahar/shared/language';
 import type { ColumnKey } from '@nahar/shared/price-lists/columns';
+import { TRADE_TERMS } from '../../catalogue/search/trade-terms';
 
 /** An export's extra column. An import skips it, so that an unedited export cannot undo a sale. */
 export const CURRENT_STOCK_HEADER: LocalizedText = {
@@ -45,18 +46,28 @@ export const FALLBACK_CATEGORY_HEADERS = [
 
 const BOOLEAN_ALIASES = { true: ['yes', 'y', 'نعم'], false: ['no', 'n', 'لا', 'كلا'] };
 
+/** Adds the spellings that search knows for each option. */
+function addTradeSpellings(aliasesByOption: Record<string, string[]>): Record<string, string[]> {
+  return Object.fromEntries(
+    Object.entries(aliasesByOption).map(([option, aliases]) => [
+      option,
+      aliases.concat(TRADE_TERMS[option] ?? []),
+    ]),
+  );
+}
+
 export const OPTION_ALIASES: Partial<Record<ColumnKey, Record<string, string[]>>> = {
-  category: {
-    panel: ['panels', 'solar panel', 'لوح', 'ألواح', 'لوح شمسي'],
-    battery: ['بطارية'],
-    inverter: ['إنفرتر', 'انفيرتر', 'عاكس', 'عاكسة', 'عواكس'],
-    controller: ['controllers', 'charge controller', 'منظم', 'منظمات', 'منظم شحن'],
-    cable: ['كيبل', 'كابل', 'كابلات', 'سلك', 'أسلاك'],
-    accessory: ['ملحق', 'إكسسوار', 'إكسسوارات'],
-  },
+  category: addTradeSpellings({
+    panel: [],
+    battery: [],
+    inverter: ['عواكس'],
+    controller: [],
+    cable: [],
+    accessory: ['ملحق', 'إكسسوار'],
+  }),
   active: BOOLEAN_ALIASES,
   bifacial: BOOLEAN_ALIASES,
   solarCharger: BOOLEAN_ALIASES,
   saleUnit: { piece: ['pc', 'pcs', 'عدد'], metre: ['meter', 'm', 'م'], set: ['سيت'] },
-  batteryType: { gel: ['جيل'], lithium: ['LiFePO4', 'ليثيم'], lead_acid: ['رصاص', 'حمضية', 'أسيد', 'سائلة'] },
+  batteryType: addTradeSpellings({ gel: [], lithium: [], lead_acid: ['رصاص', 'حمضية'] }),
 };
