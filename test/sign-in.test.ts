@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { createPhone } from '../server/test/support/factories';
 import { findAxeViolations, waitForText } from './support/page-checks';
-import { submitSignInForm } from './support/sign-in';
 import { useBrowser } from './support/use-browser';
 
 const { server, openPage } = await useBrowser();

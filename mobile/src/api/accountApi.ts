@@ -57,7 +57,6 @@ export const {
   useGetUserQuery,
   useUpdateUserMutation,
   useDeleteAccountMutation,
-  useRegisterPushTokenMutation,
   useListMembershipsQuery,
   useAnswerStoreOfferMutation,
   useListAddressesQuery,
