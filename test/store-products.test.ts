@@ -233,6 +233,24 @@ test('a price list is previewed, corrected and applied', async () => {
   expect(await listProducts(store)).toMatchObject([{ sku: 'C-1' }, { priceIqd: 160_000 }]);
 });
 
+test('a missing column is reported once, with its rows and its choices', async () => {
+  const store = await server.createStore();
+  await server.createProduct(store, { sku: 'P-1' });
+  const lines = [
+    'SKU,Title,Price',
+    ',Red cable,2500',
+    ',Black cable,2500',
+    'P-1,,160000',
+    ',Blue cable,2500',
+  ];
+  const page = await openProductsPage(store, '/import');
+
+  await chooseFiles(page, 'Choose a file', createCsvFile(lines.join('\n')));
+  await waitForText(page, 'Rows: 2–3, 5');
+
+  expect(await page.getByText(/Add the column .* Solar panels/).count()).toBe(1);
+});
+
 test('the downloaded export previews as no change', async () => {
   const store = await server.createStore();
   await server.createProduct(store);

@@ -9,7 +9,7 @@ import { ImportSteps } from './ImportSteps';
 export function ImportError({ error, onRetry }: { error: ApiError; onRetry: () => unknown }) {
   const t = usePriceListsText();
   const getErrorMessage = useErrorMessage();
-  if (error.code !== 'invalid_file' && error.code !== 'too_large')
+  if (error.code !== 'invalid_input' && error.code !== 'too_large')
     return <ErrorState error={error} onRetry={onRetry} />;
 
   const reason = FILE_ERROR_REASONS.find((candidate) => candidate === error.details?.reason);

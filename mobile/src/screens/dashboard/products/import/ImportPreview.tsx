@@ -5,6 +5,7 @@ import { MetricCard } from '../../../../components/data';
 import { useFormat } from '../../../../i18n';
 import { usePriceListsText } from '../../../../i18n/priceLists';
 import { useIsWide } from '../../../../theme';
+import { groupProblems } from './groupProblems';
 import { CreatedEntry, ProblemEntry, UpdatedEntry, WarningEntry } from './previewEntries';
 import { PreviewSection } from './PreviewSection';
 
@@ -50,7 +51,7 @@ export function ImportPreview({ result }: { result: ImportResult }) {
       <PreviewSection
         title={t('sections.problems')}
         tone="error"
-        entries={result.problems}
+        entries={groupProblems(result.problems)}
         totalCount={problemCount}
         renderEntry={(problem) => <ProblemEntry problem={problem} />}
       />

@@ -6,7 +6,7 @@ import { useFormat, useLanguage } from '../../../../i18n';
 import { usePriceListsText } from '../../../../i18n/priceLists';
 import { useDashboardStore } from '../../useDashboardStore';
 
-const RULES = ['sku', 'stock', 'blank'] as const;
+const RULES = ['columns', 'sku', 'stock', 'blank'] as const;
 
 function DownloadButton({ file, icon }: { file: 'template' | 'export'; icon: IconName }) {
   const t = usePriceListsText();

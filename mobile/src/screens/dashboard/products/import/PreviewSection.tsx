@@ -7,22 +7,33 @@ import type { Tone } from '../../../../theme';
 const INITIAL_ENTRY_COUNT = 10;
 const ENTRIES_PER_PAGE = 50;
 
+interface PreviewEntry {
+  row: number;
+  /** Set when the entry stands for a group of rows. */
+  rows?: number[];
+}
+
 interface PreviewSectionProps<Entry> {
   title: string;
   tone: Tone;
-  /** The first entries of `totalCount`. */
+  /** Covers the first rows of `totalCount`. */
   entries: Entry[];
   totalCount: number;
   renderEntry: (entry: Entry) => ReactNode;
 }
 
-export function PreviewSection<Entry extends { row: number }>(props: PreviewSectionProps<Entry>) {
+function countRows({ rows }: PreviewEntry): number {
+  return rows?.length ?? 1;
+}
+
+export function PreviewSection<Entry extends PreviewEntry>(props: PreviewSectionProps<Entry>) {
   const { title, tone, entries, totalCount, renderEntry } = props;
   const t = usePriceListsText();
   const common = useCommonText();
   const format = useFormat();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT);
   const hasMore = visibleCount < entries.length;
+  const listedCount = entries.reduce((sum, entry) => sum + countRows(entry), 0);
   if (totalCount === 0) return null;
 
   return (
@@ -34,7 +45,14 @@ export function PreviewSection<Entry extends { row: number }>(props: PreviewSect
             <Stack flex gap="xs">
               {renderEntry(entry)}
             </Stack>
-            <Badge tone={tone} label={t('row', { row: entry.row })} />
+            <Badge
+              tone={tone}
+              label={
+                countRows(entry) > 1
+                  ? t('rowCount', { count: countRows(entry) })
+                  : t('row', { row: entry.row })
+              }
+            />
           </Row>
         </Fragment>
       ))}
@@ -45,9 +63,9 @@ export function PreviewSection<Entry extends { row: number }>(props: PreviewSect
           onPress={() => setVisibleCount(visibleCount + ENTRIES_PER_PAGE)}
         />
       )}
-      {!hasMore && entries.length < totalCount && (
+      {!hasMore && listedCount < totalCount && (
         <Text variant="caption" tone="muted" align="center">
-          {t('truncated', { shown: format.number(entries.length), total: format.number(totalCount) })}
+          {t('truncated', { shown: format.number(listedCount), total: format.number(totalCount) })}
         </Text>
       )}
     </CollapsibleSection>

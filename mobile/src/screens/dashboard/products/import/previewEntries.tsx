@@ -13,6 +13,7 @@ import { usePriceListsText } from '../../../../i18n/priceLists';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useFieldLabel } from '../hooks/useFieldLabel';
 import { useFieldOptions } from '../hooks/useFieldOptions';
+import { formatRowRanges, type ProblemGroup } from './groupProblems';
 
 const MAX_FRACTION_DIGITS = 3;
 
@@ -42,28 +43,35 @@ function EntryText({ title, message }: { title: string; message?: string }) {
   );
 }
 
-export function ProblemEntry({
-  problem: { column, field, code, limit = 0, value },
-}: {
-  problem: ImportProblem;
-}) {
+function useProblemMessage({ field, code, limit = 0 }: ImportProblem): string {
   const t = usePriceListsText();
   const format = useFormat();
   const getIssueMessage = useIssueMessage();
-  const getLabel = useFieldLabel();
   const getOptions = useFieldOptions();
-  const columnName = field && column === field ? getLabel(field) : column;
   const options = format.list(field ? getOptions(field).map(({ label }) => label) : []);
+  if (code === 'required') return options ? t('requiredOption', { options }) : t('requiredValue');
   const importCode = IMPORT_PROBLEM_CODES.find((candidate) => candidate === code);
+  return importCode
+    ? t(`problems.${importCode}`, { options, limit: format.number(limit) })
+    : getIssueMessage(`${code}:${limit}`);
+}
+
+export function ProblemEntry({ problem }: { problem: ProblemGroup }) {
+  const t = usePriceListsText();
+  const format = useFormat();
+  const getLabel = useFieldLabel();
+  const message = useProblemMessage(problem);
+  const { column, field, value, rows } = problem;
+  const columnName = field && column === field ? getLabel(field) : column;
   return (
-    <EntryText
-      title={value ? `${columnName}: ${isolateText(value)}` : columnName}
-      message={
-        importCode
-          ? t(`problems.${importCode}`, { options, limit: format.number(limit) })
-          : getIssueMessage(`${code}:${limit}`)
-      }
-    />
+    <>
+      <EntryText title={value ? `${columnName}: ${isolateText(value)}` : columnName} message={message} />
+      {rows.length > 1 && (
+        <Text variant="caption" tone="muted">
+          {t('rows', { rows: format.list(formatRowRanges(rows)) })}
+        </Text>
+      )}
+    </>
   );
 }
 
