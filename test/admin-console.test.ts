@@ -25,11 +25,24 @@ test("a suspension appears in the store's log with its admin and reason", async 
   await page.getByRole('row', { name: 'Erbil Solar' }).click();
   await confirmDecision(page, 'Suspend', 'Repeated complaints');
   await getButton(page, 'Reinstate').waitFor();
-  await getButton(page, /Its log/).click();
+  await getButton(page, /Store log/).click();
 
   const entryText = await page.getByRole('row', { name: 'Store suspended' }).innerText();
   expect(entryText).toContain('Repeated complaints from buyers');
   expect(entryText).toContain(admin.name);
+});
+
+test('the split view opens the oldest application, and the next one after a decision', async () => {
+  await server.createStore({ name: 'First Solar', status: 'pending' });
+  await server.createStore({ name: 'Second Solar', status: 'pending' });
+  const page = await openSection('applications', 'wide');
+  const pane = page.getByRole('region', { name: 'Store details' });
+
+  await waitForText(pane, 'First Solar');
+  await confirmDecision(page, 'Approve');
+
+  await waitForText(pane, 'Second Solar');
+  await page.getByRole('row', { name: 'First Solar' }).waitFor({ state: 'detached' });
 });
 
 test('an admin finds a false order by number, ends it and blocks its buyer', async () => {
@@ -54,7 +67,7 @@ test('an admin hides a product and restores it', async () => {
   const page = await openSection(`products?storeId=${product.storeId}`, 'wide');
 
   await confirmDecision(page, 'Hide', 'Counterfeit product');
-  await waitForText(page, 'No product matches');
+  await waitForText(page, 'No product is listed');
   expect(await getProductStatus()).toBe(404);
 
   await page.getByText('Hidden', { exact: true }).click();

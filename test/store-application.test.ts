@@ -32,7 +32,8 @@ async function approveWithBadge(page, storeName) {
 }
 
 async function addFirstProduct(page, title) {
-  await getButton(page, /أضف أول منتج/).click();
+  await getButton(page, /أضف منتجاتك/).click();
+  await getButton(page, 'إضافة منتج').click();
   const fields = { 'اسم المنتج': title, القدرة: '585', السعر: '150000', المخزون: '40' };
   for (const [name, text] of Object.entries(fields))
     await page.getByRole('textbox', { name, exact: true }).fill(text);

@@ -56,6 +56,21 @@ test('the owner invites a number and sees the acceptance live', async () => {
   expect(member.perms).toEqual({ orders: true, products: false, chat: true, reports: false });
 });
 
+test('a staff member confirms leaving the store in a single dialog', async () => {
+  const store = await server.createStore();
+  const staff = await server.createStaff(store, ['orders']);
+  const page = await openDashboard(staff, store);
+
+  await getButton(page, 'Store menu').click();
+  await getButton(page, 'Leave this store').click();
+  await waitForText(page, 'You will lose access');
+  expect(await page.locator('[aria-modal]').count()).toBe(1);
+  await getButton(page, 'Leave this store').click();
+  await page.waitForURL('**/profile');
+
+  expect((await staff.get('/me/stores')).items).toEqual([]);
+});
+
 test("an open dashboard follows the owner's change of permissions and removal", async () => {
   const store = await server.createStore();
   const staff = await server.createStaff(store, ['orders'], { name: 'Zainab' });

@@ -92,8 +92,8 @@ export const useAdminDecisionText = defineTranslations('adminDecisions', {
   },
   ar: {
     store_approved: {
-      label: 'موافقة',
-      title: 'الموافقة على {{subject}}؟',
+      label: 'اعتماد',
+      title: 'اعتماد {{subject}}؟',
       message: 'يظهر المتجر ومنتجاته للمشترين فوراً.',
     },
     store_rejected: {
@@ -109,7 +109,7 @@ export const useAdminDecisionText = defineTranslations('adminDecisions', {
     store_suspended: {
       label: 'إيقاف',
       title: 'إيقاف {{subject}}؟',
-      message: 'يختفي المتجر من السوق وتُرفض طلباته المنتظرة، ويمكنه إكمال المؤكدة. يرى المالك السبب.',
+      message: 'يختفي المتجر من السوق وتُرفض طلباته غير المؤكدة، ويمكنه إكمال المؤكدة. يرى المالك السبب.',
       reasons: {
         first: 'شكاوى متكررة من المشترين',
         second: 'منتجات مقلّدة أو مخالفة للوصف',
@@ -124,7 +124,7 @@ export const useAdminDecisionText = defineTranslations('adminDecisions', {
     store_verified: {
       label: 'توثيق',
       title: 'توثيق {{subject}}؟',
-      message: 'تدل الشارة المشترين على أن نهار تحقّقت من هذه الشركة.',
+      message: 'تؤكد الشارة للمشترين أن إدارة نهار تحقّقت من هذه الشركة.',
     },
     store_unverified: {
       label: 'سحب التوثيق',

@@ -3,7 +3,6 @@ import { defineTranslations } from './defineTranslations';
 export const useDashboardText = defineTranslations('dashboard', {
   en: {
     title: 'Store dashboard',
-    subtitle: '{{store}} dashboard',
     tabs: {
       StoreOrders: 'Orders',
       StoreProducts: 'Products',
@@ -14,9 +13,10 @@ export const useDashboardText = defineTranslations('dashboard', {
     roles: { owner: 'Owner’s account', staff: 'Staff account' },
     menu: 'Store menu',
     settings: 'Store settings',
-    storePage: 'View as a buyer',
+    storePage: 'Store page',
     reviews: 'Buyers’ reviews',
     support: 'Nahar support',
+    cannedReplies: 'Ready replies',
     backToMarket: 'Back to the market',
     noAccess: {
       title: 'You have no access to this store',
@@ -52,8 +52,8 @@ export const useDashboardText = defineTranslations('dashboard', {
     firstSteps: {
       title: 'First steps',
       progress: 'Set up your store: {{completedCount}} of {{stepCount}}',
-      continue: 'Open',
-      product: { title: 'Add your first product', hint: 'With its photos, price and stock' },
+      continue: 'Continue',
+      product: { title: 'Add your products', hint: 'One by one, or from an Excel file' },
       logo: { title: 'Add your logo', hint: 'Buyers see it beside your name' },
       deliveryDays: { title: 'Set delivery times', hint: 'Fee and days for each governorate' },
       policy: { title: 'State your warranty and returns', hint: 'Buyers read it before they order' },
@@ -62,7 +62,6 @@ export const useDashboardText = defineTranslations('dashboard', {
   },
   ar: {
     title: 'لوحة المتجر',
-    subtitle: 'لوحة متجر {{store}}',
     tabs: {
       StoreOrders: 'الطلبات',
       StoreProducts: 'المنتجات',
@@ -76,6 +75,7 @@ export const useDashboardText = defineTranslations('dashboard', {
     storePage: 'صفحة المتجر',
     reviews: 'تقييمات المشترين',
     support: 'دعم نهار',
+    cannedReplies: 'الردود الجاهزة',
     backToMarket: 'العودة إلى السوق',
     noAccess: {
       title: 'لا يمكنك دخول هذا المتجر',
@@ -91,10 +91,14 @@ export const useDashboardText = defineTranslations('dashboard', {
       reason: 'السبب: {{reason}}',
       pending: {
         title: 'المتجر قيد المراجعة',
-        message: 'تظهر منتجاتك للمشترين بعد الموافقة.',
+        message: 'تظهر منتجاتك للمشترين بعد اعتماد المتجر.',
         action: 'جهّزه',
       },
-      rejected: { title: 'الطلب يحتاج إلى تعديل', message: 'لا يظهر المتجر للمشترين بعد.', action: 'صحّحه' },
+      rejected: {
+        title: 'طلب الانضمام يحتاج إلى تعديل',
+        message: 'لا يظهر المتجر للمشترين بعد.',
+        action: 'صحّحه',
+      },
       suspended: {
         title: 'المتجر موقوف',
         message: 'لا يظهر للمشترين، ويمكنك إكمال الطلبات المؤكدة.',
@@ -105,7 +109,7 @@ export const useDashboardText = defineTranslations('dashboard', {
       title: 'الخطوات الأولى',
       progress: 'جهّز متجرك: {{completedCount}} من {{stepCount}}',
       continue: 'أكمل',
-      product: { title: 'أضف أول منتج', hint: 'بصوره وسعره وكميته' },
+      product: { title: 'أضف منتجاتك', hint: 'واحداً واحداً، أو من ملف Excel' },
       logo: { title: 'أضف شعار المتجر', hint: 'يراه المشترون بجانب اسمك' },
       deliveryDays: { title: 'حدّد مدة التوصيل', hint: 'الأجرة والأيام لكل محافظة' },
       policy: { title: 'اكتب شروط الضمان والإرجاع', hint: 'يقرؤها المشتري قبل أن يطلب' },

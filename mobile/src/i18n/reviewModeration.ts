@@ -18,8 +18,8 @@ export const useReviewModerationText = defineTranslations('reviewModeration', {
       fraud: 'Not a genuine purchase',
     },
     hideDone: 'The review is hidden.',
-    restore: 'Publish again',
-    restoreDone: 'The review is published again.',
+    restore: 'Restore',
+    restoreDone: 'The review is restored.',
   },
   ar: {
     visibility: 'حالة التقييم',
@@ -38,7 +38,7 @@ export const useReviewModerationText = defineTranslations('reviewModeration', {
       fraud: 'الشراء غير حقيقي',
     },
     hideDone: 'أُخفي التقييم.',
-    restore: 'إعادة النشر',
-    restoreDone: 'أُعيد نشر التقييم.',
+    restore: 'إظهار',
+    restoreDone: 'عاد التقييم إلى الظهور.',
   },
 });

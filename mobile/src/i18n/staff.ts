@@ -50,12 +50,12 @@ export const useStaffText = defineTranslations('staff', {
     explanation: 'يدخل كل موظف برقمه، ولا يرى إلا الأقسام التي تسمح له بها.',
     columns: {
       name: 'الاسم',
-      phone: 'رقم الموبايل',
+      phone: 'رقم الهاتف',
       permissions: 'الصلاحيات',
       status: 'الحالة',
       actions: 'الإجراءات',
     },
-    statuses: { active: 'فعّال', invited: 'بانتظار القبول', transferOffered: 'عرض ملكية' },
+    statuses: { active: 'فعّال', invited: 'بانتظار القبول', transferOffered: 'مرشّح للملكية' },
     permissions: {
       orders: { label: 'الطلبات', description: 'التأكيد والشحن، ورؤية العناوين والأرقام' },
       products: { label: 'المنتجات', description: 'إضافة المنتجات وتعديل الأسعار والكميات' },
@@ -65,7 +65,7 @@ export const useStaffText = defineTranslations('staff', {
     noPermissions: 'بلا صلاحيات',
     noPermissionsWarning: 'إن لم تختر أي صلاحية فلن يستطيع الموظف فتح أي قسم.',
     reasonHint: 'يُحفظ في سجل تغييرات الموظفين لدى نهار.',
-    empty: { title: 'لا يوجد موظفون بعد', message: 'ادعُ من يعمل معك برقم موبايله، وحدّد ما يعمل عليه.' },
+    empty: { title: 'لا يوجد موظفون بعد', message: 'ادعُ من يعمل معك برقم هاتفه، وحدّد ما يعمل عليه.' },
     invite: {
       title: 'دعوة موظف',
       hint: 'يدخل إلى نهار بهذا الرقم، ويقبل الدعوة من صفحة حسابي.',

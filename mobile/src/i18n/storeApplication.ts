@@ -15,19 +15,19 @@ export const useStoreApplicationText = defineTranslations('storeApplication', {
     statuses: {
       pending: {
         title: 'Your application is under review',
-        message: 'We will notify you of the decision. Meanwhile, you can set up {{store}}.',
+        message: 'We will notify you of the decision. Meanwhile, you can set up your store.',
       },
-      approved: { title: 'Your store is open', message: 'Buyers can now find {{store}} and order from it.' },
+      approved: { title: 'Your store is open', message: 'Buyers can now find it and order from it.' },
       suspended: {
         title: 'Your store is suspended',
-        message: 'Buyers cannot see {{store}}. The dashboard shows why.',
+        message: 'Buyers cannot see it. The dashboard shows why.',
       },
     },
   },
   ar: {
     title: 'افتح متجراً',
     subtitle: 'بِع للمشترين في كل العراق',
-    steps: { apply: 'أرسل بياناتك', review: 'تراجعها نهار', sell: 'ابدأ البيع' },
+    steps: { apply: 'أرسل بياناتك', review: 'نراجع طلبك', sell: 'ابدأ البيع' },
     nameHint: 'كما هو في الإجازة أو على لافتة المحل.',
     licence: 'صورة الإجازة التجارية',
     licenceHint: 'صوّر الصفحة كاملة وبوضوح. لا يراها غيرك وغير إدارة نهار.',
@@ -36,9 +36,9 @@ export const useStoreApplicationText = defineTranslations('storeApplication', {
     rejected: 'طلبك يحتاج إلى تعديل',
     openDashboard: 'فتح لوحة المتجر',
     statuses: {
-      pending: { title: 'طلبك قيد المراجعة', message: 'يصلك إشعار بالقرار. يمكنك تجهيز {{store}} من الآن.' },
-      approved: { title: 'متجرك مفتوح', message: 'يستطيع المشترون الآن أن يجدوا {{store}} ويطلبوا منه.' },
-      suspended: { title: 'متجرك موقوف', message: 'لا يظهر {{store}} للمشترين. تجد السبب في لوحة المتجر.' },
+      pending: { title: 'طلبك قيد المراجعة', message: 'يصلك إشعار بالقرار. يمكنك تجهيز متجرك من الآن.' },
+      approved: { title: 'متجرك مفتوح', message: 'يستطيع المشترون الآن أن يجدوه ويطلبوا منه.' },
+      suspended: { title: 'متجرك موقوف', message: 'لا يظهر للمشترين. تجد السبب في لوحة المتجر.' },
     },
   },
 });

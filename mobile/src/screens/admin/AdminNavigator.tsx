@@ -4,19 +4,21 @@ import { SidebarLayout } from '../../components/navigation/SidebarLayout';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { renderScreenLayout } from '../../navigation/ScreenLayout';
 import { useAppDispatch } from '../../store/hooks';
-import { AnswersScreen } from './answers/screens';
+import { AnswersScreen } from './answers/AnswersScreen';
 import { BuyersScreen } from './buyers/BuyersScreen';
 import { AdminSidebar } from './components/AdminSidebar';
-import { CourseEditorScreen, CoursesScreen, LessonEditorScreen } from './courses/screens';
+import { CourseEditorScreen } from './courses/CourseEditorScreen';
+import { CoursesScreen } from './courses/CoursesScreen';
+import { LessonEditorScreen } from './courses/LessonEditorScreen';
 import { AuditLogScreen } from './log/AuditLogScreen';
 import { AdminOrdersScreen } from './orders/AdminOrdersScreen';
 import { OverviewScreen } from './overview/OverviewScreen';
 import { ProductModerationScreen } from './products/ProductModerationScreen';
-import { ReviewModerationScreen } from './reviews/screens';
+import { ReviewModerationScreen } from './reviews/ReviewModerationScreen';
 import type { AdminStackParams } from './routes';
 import { AdminStoresScreen } from './stores/AdminStoresScreen';
 import { ApplicationsScreen } from './stores/ApplicationsScreen';
-import { SupportInboxScreen } from './support/screens';
+import { SupportInboxScreen } from './support/SupportInboxScreen';
 
 const Stack = createNativeStackNavigator<AdminStackParams>();
 

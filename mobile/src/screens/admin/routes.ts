@@ -7,7 +7,7 @@ export type AdminStackParams = {
   AdminSupport: { conversationId?: string; party?: string } | undefined;
   AdminOrders: { orderId?: string } | undefined;
   AdminBuyers: undefined;
-  AdminProducts: { storeId?: string } | undefined;
+  AdminProducts: { storeId?: string; view?: 'hidden' } | undefined;
   AdminReviews: undefined;
   AdminAnswers: undefined;
   AdminCourses: undefined;

@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderScreenLayout } from '../../navigation/ScreenLayout';
 import { SidebarLayout } from '../../components/navigation/SidebarLayout';
-import { CannedRepliesScreen, StoreSupportScreen } from './chats/screens';
+import { CannedRepliesScreen } from './chats/CannedRepliesScreen';
+import { StoreSupportScreen } from './chats/StoreSupportScreen';
 import { DashboardSidebar } from './components/DashboardSidebar';
 import { DashboardTabs } from './DashboardTabs';
 import { FirstStepsScreen } from './firstSteps/FirstStepsScreen';
-import { ImportProductsScreen, ProductFormScreen } from './products/screens';
+import { ImportProductsScreen } from './products/ImportProductsScreen';
+import { ProductFormScreen } from './products/ProductFormScreen';
 import { StoreDeliveryScreen } from './settings/StoreDeliveryScreen';
 import { StorePolicyScreen } from './settings/StorePolicyScreen';
 import { StoreProfileScreen } from './settings/StoreProfileScreen';

@@ -2,7 +2,7 @@ import { useNavigation, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { RootStackParams } from '../../navigation/types';
-import type { DashboardStackParams, DashboardTabParams } from './routes';
+import { DASHBOARD_TAB_PATHS, type DashboardStackParams, type DashboardTabParams } from './routes';
 
 type DashboardScreenParams = DashboardStackParams & DashboardTabParams;
 
@@ -19,5 +19,6 @@ export function useDashboardNavigation() {
 
 /** Closes the screens above the dashboard's tabs. Also works from the sidebar, which is outside any screen. */
 export function openDashboardTab(tab: DashboardTabName): void {
-  navigationRef.navigate('DashboardTabs', { screen: tab }, { pop: true });
+  const isTabFocused = (navigationRef.getCurrentRoute()?.name ?? '') in DASHBOARD_TAB_PATHS;
+  navigationRef.navigate('DashboardTabs', isTabFocused ? { screen: tab } : { nextTab: tab }, { pop: true });
 }

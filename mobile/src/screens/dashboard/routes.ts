@@ -10,7 +10,8 @@ export type DashboardTabParams = {
 };
 
 export type DashboardStackParams = {
-  DashboardTabs: NavigatorScreenParams<DashboardTabParams> | undefined;
+  DashboardTabs:
+    NavigatorScreenParams<DashboardTabParams> | { nextTab: keyof DashboardTabParams } | undefined;
   ProductForm: { productId?: string } | undefined;
   ImportProducts: undefined;
   CannedReplies: undefined;
@@ -27,6 +28,14 @@ export type DashboardParams = {
   Dashboard: { storeId: string };
 };
 
+export const DASHBOARD_TAB_PATHS: Record<keyof DashboardTabParams, string> = {
+  StoreOrders: 'orders/:orderId?',
+  StoreProducts: 'products',
+  StoreChats: 'chats/:conversationId?',
+  StoreReports: 'reports',
+  StoreStaff: 'staff',
+};
+
 export const dashboardRoutes = defineRoutes<DashboardParams>(() => import('../backOffice'), {
   Dashboard: {
     path: 'dashboard/:storeId',
@@ -35,15 +44,7 @@ export const dashboardRoutes = defineRoutes<DashboardParams>(() => import('../ba
     fullWindow: true,
     initialRouteName: 'DashboardTabs',
     screens: {
-      DashboardTabs: {
-        screens: {
-          StoreOrders: 'orders/:orderId?',
-          StoreProducts: 'products',
-          StoreChats: 'chats/:conversationId?',
-          StoreReports: 'reports',
-          StoreStaff: 'staff',
-        },
-      },
+      DashboardTabs: { screens: DASHBOARD_TAB_PATHS },
       ProductForm: 'products/form/:productId?',
       ImportProducts: 'products/import',
       CannedReplies: 'canned-replies',

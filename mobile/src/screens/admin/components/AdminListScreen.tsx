@@ -1,13 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  AsyncContent,
-  PagedList,
-  PagedListFooter,
-  Stack,
-  usePagedItems,
-  type PagedQuery,
-} from '../../../components';
-import { DataTable, SplitView, type Column } from '../../../components/data';
+import { PagedList, Stack, type PagedQuery } from '../../../components';
+import { SplitView, type Column } from '../../../components/data';
+import { PagedTable } from '../../../components/data/PagedTable';
 import { useIsWide } from '../../../theme';
 import { AdminSectionScreen } from './AdminSectionScreen';
 
@@ -20,44 +14,33 @@ export interface AdminListScreenProps<Item> {
   filters?: ReactNode;
   selectedId?: string;
   onSelect?: (item: Item) => void;
-  /** The selected item's `DetailPane`. It replaces the list on a phone. */
+  /** The selected item's `AdminDetail`. It replaces the list on a phone. */
   detail?: ReactNode;
-}
-
-function PagedTable<Item extends { id: string }>(props: AdminListScreenProps<Item>) {
-  const { title, query, columns, empty, filters, selectedId, onSelect } = props;
-  const { items, loadMore } = usePagedItems(query);
-  return (
-    <Stack flex padding="lg">
-      {filters}
-      <AsyncContent query={query}>
-        {() => (
-          <DataTable
-            label={title}
-            columns={columns}
-            rows={items}
-            getRowKey={({ id }) => id}
-            selectedKey={selectedId}
-            onRowPress={onSelect}
-            onEndReached={loadMore}
-            empty={empty}
-          />
-        )}
-      </AsyncContent>
-      <PagedListFooter query={query} />
-    </Stack>
-  );
 }
 
 /** A section that lists items: cards on a phone, and a table beside the detail on a wide screen. */
 export function AdminListScreen<Item extends { id: string }>(props: AdminListScreenProps<Item>) {
-  const { title, query, renderCard, empty, filters, detail } = props;
+  const { title, query, columns, renderCard, empty, filters, selectedId, onSelect, detail } = props;
   const isWide = useIsWide();
   if (!isWide && detail) return detail;
+
+  const table = (
+    <Stack flex padding="lg">
+      {filters}
+      <PagedTable
+        label={title}
+        query={query}
+        columns={columns}
+        empty={empty}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      />
+    </Stack>
+  );
   return (
     <AdminSectionScreen title={title} scroll={false} width={isWide ? 'full' : 'narrow'}>
       {isWide ? (
-        <SplitView list={<PagedTable {...props} />} detail={detail} />
+        <SplitView list={table} detail={detail} />
       ) : (
         <PagedList query={query} renderItem={renderCard} header={filters} empty={empty} />
       )}

@@ -11,7 +11,7 @@ import { OrderItemsCard } from '../../orders/components/OrderItemsCard';
 import { OrderTimeline } from '../../orders/components/OrderTimeline';
 import { BuyerCard } from '../buyers/BuyerCard';
 import { DecisionButton } from '../components/DecisionButton';
-import { DetailPane } from '../components/DetailPane';
+import { AdminDetail } from '../components/AdminDetail';
 import { useAdminNavigation } from '../navigation';
 
 function OrderBuyer({ buyerId }: { buyerId: string }) {
@@ -64,12 +64,12 @@ export function AdminOrderDetail({ orderId, onClose }: { orderId: string; onClos
     </Row>
   );
   return (
-    <DetailPane
+    <AdminDetail
       title={order ? ordersText('orderNumber', { number: order.number }) : t('orders.order')}
       footer={endButton}
       onClose={onClose}
     >
       <AsyncContent query={query}>{(loadedOrder) => <OrderContent order={loadedOrder} />}</AsyncContent>
-    </DetailPane>
+    </AdminDetail>
   );
 }

@@ -18,11 +18,16 @@ export function AdminOrdersScreen({ route }: AdminScreenProps<'AdminOrders'>) {
   const t = useAdminText();
   const common = useCommonText();
   const format = useFormat();
-  const { openDetail, closeDetail } = useDetailSelection('orderId');
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim());
   const query = useListAdminOrdersInfiniteQuery({ q });
   const orderId = route.params?.orderId;
+  const { openDetail, closeDetail } = useDetailSelection({
+    paramName: 'orderId',
+    selectedId: orderId,
+    defaultId: query.currentData?.pages[0]?.items[0]?.id,
+    filterKey: q,
+  });
   const emptyKey = q ? 'noMatch' : 'noneOverdue';
 
   const secondaryColumns: Column<Order>[] = [

@@ -57,7 +57,11 @@ function Metrics({ overview }: { overview: AdminOverview }) {
           label={t(`metrics.${route}.label`)}
           hint={t(`metrics.${route}.hint`)}
           value={count === undefined ? '—' : format.number(count)}
-          onPress={() => navigation.navigate(route)}
+          onPress={() =>
+            route === 'AdminProducts'
+              ? navigation.navigate(route, { view: 'hidden' })
+              : navigation.navigate(route)
+          }
         />
       ))}
     </Grid>

@@ -21,13 +21,14 @@ export function ProductModerationScreen({ route, navigation }: AdminScreenProps<
   const common = useCommonText();
   const format = useFormat();
   const storeId = route.params?.storeId;
-  const [view, setView] = useState<'visible' | 'hidden'>('visible');
   const [searchText, setSearchText] = useState('');
-  const showsHidden = view === 'hidden';
+  const showsHidden = route.params?.view === 'hidden';
   const q = useDebouncedValue(searchText.trim());
   const visibleQuery = useListVisibleProductsInfiniteQuery({ q, storeId }, { skip: showsHidden });
   const hiddenQuery = useListHiddenProductsInfiniteQuery(undefined, { skip: !showsHidden });
   const { data: overview } = useGetAdminOverviewQuery();
+  const listedEmptyKey = q ? 'noMatch' : 'noneListed';
+  const emptyKey = showsHidden ? 'noneHidden' : listedEmptyKey;
 
   const columns: Column<ModeratedProduct>[] = [
     {
@@ -55,15 +56,15 @@ export function ProductModerationScreen({ route, navigation }: AdminScreenProps<
     <>
       <ChipRow>
         <Chip
-          label={t('products.visible.label')}
+          label={t('products.listed')}
           selected={!showsHidden}
-          onPress={() => setView('visible')}
+          onPress={() => navigation.setParams({ view: undefined })}
         />
         <Chip
-          label={t('products.hidden.label')}
+          label={t('products.hidden')}
           count={overview?.hiddenProductCount}
           selected={showsHidden}
-          onPress={() => setView('hidden')}
+          onPress={() => navigation.setParams({ view: 'hidden' })}
         />
         {storeId && !showsHidden ? (
           <StoreFilterChip storeId={storeId} onRemove={() => navigation.setParams({ storeId: undefined })} />
@@ -85,8 +86,8 @@ export function ProductModerationScreen({ route, navigation }: AdminScreenProps<
       empty={
         <EmptyState
           icon="package-variant"
-          title={t(`products.${view}.emptyTitle`)}
-          message={t(`products.${view}.emptyMessage`)}
+          title={t(`products.${emptyKey}.title`)}
+          message={t(`products.${emptyKey}.message`)}
         />
       }
     />

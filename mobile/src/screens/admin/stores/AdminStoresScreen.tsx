@@ -21,6 +21,7 @@ export function AdminStoresScreen({ route }: AdminScreenProps<'AdminStores'>) {
     status: selectedStatus,
   });
   const { data: overview } = useGetAdminOverviewQuery();
+  const emptyKey = searchText || selectedStatus ? 'noMatch' : 'noneYet';
 
   const filters = (
     <>
@@ -49,8 +50,8 @@ export function AdminStoresScreen({ route }: AdminScreenProps<'AdminStores'>) {
       empty={
         <EmptyState
           icon="store-outline"
-          title={t('stores.empty.title')}
-          message={t('stores.empty.message')}
+          title={t(`stores.${emptyKey}.title`)}
+          message={t(`stores.${emptyKey}.message`)}
         />
       }
     />

@@ -17,7 +17,7 @@ export function ApplicationsScreen({ route, navigation }: AdminScreenProps<'Admi
   );
   return (
     <StoreListScreen
-      closesOnDecision
+      isQueue
       title={t('sections.AdminApplications')}
       query={query}
       selectedId={route.params?.storeId}

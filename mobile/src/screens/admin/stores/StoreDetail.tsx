@@ -19,7 +19,7 @@ import {
 import { useCommonText, useFormat } from '../../../i18n';
 import { useAdminText } from '../../../i18n/admin';
 import { ContactRow } from '../../orders/components/ContactRow';
-import { DetailPane } from '../components/DetailPane';
+import { AdminDetail } from '../components/AdminDetail';
 import { useAdminNavigation } from '../navigation';
 import { LicenceCard } from './LicenceCard';
 import { StoreDecisionButtons } from './StoreDecisionButtons';
@@ -125,7 +125,7 @@ export function StoreDetail({ storeId, onClose, onDecided }: StoreDetailProps) {
     <StoreDecisionButtons store={currentData} onDecided={onDecided} />
   );
   return (
-    <DetailPane title={t('stores.detailTitle')} footer={footer} onClose={onClose}>
+    <AdminDetail title={t('stores.detailTitle')} footer={footer} onClose={onClose}>
       <AsyncContent query={query}>
         {(store) => (
           <>
@@ -136,6 +136,6 @@ export function StoreDetail({ storeId, onClose, onDecided }: StoreDetailProps) {
           </>
         )}
       </AsyncContent>
-    </DetailPane>
+    </AdminDetail>
   );
 }

@@ -3,6 +3,7 @@ import { Icon, Pressable, Row, Stack, StatusCard, StoreAvatar, StoreName, Text }
 import type { Column } from '../../../components/data';
 import { useFormat } from '../../../i18n';
 import { useAdminText } from '../../../i18n/admin';
+import { useIsWide } from '../../../theme';
 import { AdminListScreen, type AdminListScreenProps } from '../components/AdminListScreen';
 import { useDetailSelection } from '../hooks/useDetailSelection';
 import { StoreDetail } from './StoreDetail';
@@ -45,21 +46,33 @@ type StoreListScreenProps = Pick<
   AdminListScreenProps<AdminStore>,
   'title' | 'query' | 'empty' | 'filters' | 'selectedId'
 > & {
-  /** Returns to the list after a decision, for working through a queue. */
-  closesOnDecision?: boolean;
+  /** A queue opens its first store in the split view, and moves on after each decision. */
+  isQueue?: boolean;
 };
 
-export function StoreListScreen({ closesOnDecision, ...listProps }: StoreListScreenProps) {
+export function StoreListScreen({ isQueue, ...listProps }: StoreListScreenProps) {
   const t = useAdminText();
   const format = useFormat();
-  const { openDetail, closeDetail } = useDetailSelection('storeId');
-  const { selectedId } = listProps;
+  const isWide = useIsWide();
+  const { query, selectedId } = listProps;
+  const nextStore = isQueue ? query.data?.pages[0]?.items.find(({ id }) => id !== selectedId) : undefined;
+  const { openDetail, closeDetail } = useDetailSelection({
+    paramName: 'storeId',
+    selectedId,
+    defaultId: nextStore?.id,
+  });
+
+  function advanceQueue() {
+    if (isWide && nextStore) openDetail(nextStore);
+    else closeDetail();
+  }
 
   const secondaryColumns: Column<AdminStore>[] = [
     { key: 'owner', title: t('stores.owner'), render: ({ ownerName }) => ownerName ?? t('unnamedUser') },
     {
       key: 'phone',
       title: t('stores.contactPhone'),
+      width: 136,
       render: ({ contactPhone }) => contactPhone && format.phone(contactPhone),
     },
     {
@@ -91,7 +104,7 @@ export function StoreListScreen({ closesOnDecision, ...listProps }: StoreListScr
             key={selectedId}
             storeId={selectedId}
             onClose={closeDetail}
-            onDecided={closesOnDecision ? closeDetail : undefined}
+            onDecided={isQueue ? advanceQueue : undefined}
           />
         )
       }

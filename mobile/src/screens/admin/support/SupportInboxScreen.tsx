@@ -2,14 +2,12 @@ import { SUPPORT_PARTIES } from '@nahar/shared/chat/types';
 import { useGetSupportCountsQuery } from '../../../api/chatCountsApi';
 import { Chip, ChipRow } from '../../../components';
 import { useAdminText } from '../../../i18n/admin';
-import { useAdminSupportText } from '../../../i18n/adminSupport';
 import { AgentInbox } from '../../chat/lazyChatParts';
 import { AdminSectionScreen } from '../components/AdminSectionScreen';
 import type { AdminScreenProps } from '../navigation';
 
 export function SupportInboxScreen({ route, navigation }: AdminScreenProps<'AdminSupport'>) {
-  const adminText = useAdminText();
-  const t = useAdminSupportText();
+  const t = useAdminText();
   const unansweredCounts = useGetSupportCountsQuery().data;
   const selectedParty = route.params?.party === 'stores' ? 'stores' : 'buyers';
 
@@ -18,7 +16,7 @@ export function SupportInboxScreen({ route, navigation }: AdminScreenProps<'Admi
       {SUPPORT_PARTIES.map((party) => (
         <Chip
           key={party}
-          label={t(party)}
+          label={t(`support.${party}`)}
           count={unansweredCounts?.[party] || undefined}
           selected={party === selectedParty}
           onPress={() => navigation.setParams({ party, conversationId: undefined })}
@@ -28,7 +26,7 @@ export function SupportInboxScreen({ route, navigation }: AdminScreenProps<'Admi
   );
 
   return (
-    <AdminSectionScreen title={adminText('sections.AdminSupport')} scroll={false} width="full">
+    <AdminSectionScreen title={t('sections.AdminSupport')} scroll={false} width="full">
       <AgentInbox
         filter={{ party: selectedParty }}
         header={header}

@@ -1,10 +1,10 @@
 import { Screen } from '../../../components';
-import { useStoreChatsText } from '../../../i18n/storeChats';
+import { useDashboardText } from '../../../i18n/dashboard';
 import { CannedRepliesEditor } from '../../chat/lazyChatParts';
 import { useDashboardStore } from '../useDashboardStore';
 
 export function CannedRepliesScreen() {
-  const t = useStoreChatsText();
+  const t = useDashboardText();
   const { store } = useDashboardStore();
   return (
     <CannedRepliesEditor

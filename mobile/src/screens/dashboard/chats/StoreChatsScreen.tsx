@@ -1,15 +1,13 @@
 import { useStoreChatCounts } from '../../../api/chatCountsApi';
 import { Chip, ChipRow } from '../../../components';
 import { useDashboardText } from '../../../i18n/dashboard';
-import { useStoreChatsText } from '../../../i18n/storeChats';
 import { AgentInbox } from '../../chat/lazyChatParts';
 import { DashboardTabScreen } from '../components/DashboardTabScreen';
 import type { DashboardScreenProps } from '../navigation';
 import { useDashboardStore } from '../useDashboardStore';
 
 export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'StoreChats'>) {
-  const dashboardText = useDashboardText();
-  const t = useStoreChatsText();
+  const t = useDashboardText();
   const { storeId } = useDashboardStore();
   const { supportUnreadCount } = useStoreChatCounts(storeId);
 
@@ -22,7 +20,7 @@ export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'St
       />
       <Chip
         icon="headset"
-        label={dashboardText('support')}
+        label={t('support')}
         count={supportUnreadCount || undefined}
         onPress={() => navigation.navigate('StoreSupport')}
       />
@@ -30,7 +28,7 @@ export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'St
   );
 
   return (
-    <DashboardTabScreen title={dashboardText('tabs.StoreChats')} scroll={false} width="full">
+    <DashboardTabScreen title={t('tabs.StoreChats')} scroll={false} width="full">
       <AgentInbox
         filter={{ storeId }}
         header={header}

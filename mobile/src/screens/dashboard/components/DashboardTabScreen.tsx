@@ -1,4 +1,3 @@
-import { isolateText } from '@nahar/shared/text/bidi';
 import { Header, IconButton, Screen, type ScreenProps } from '../../../components';
 import { useDashboardText } from '../../../i18n/dashboard';
 import { InboxButton } from '../../../navigation/HeaderButtons';
@@ -14,7 +13,7 @@ export function DashboardTabScreen(props: Omit<ScreenProps, 'header'>) {
   const isWide = useIsWide();
   const navigation = useDashboardNavigation();
   const { store, isOwner } = useDashboardStore();
-  const { showBack = false, subtitle = t('subtitle', { store: isolateText(store.name) }) } = props;
+  const { showBack = false, subtitle = store.name } = props;
 
   const actions = (
     <>

@@ -1,15 +1,18 @@
 import { isolateText } from '@nahar/shared/text/bidi';
 import { useState } from 'react';
 import { useLeaveStoreMutation } from '../../../api/storesApi';
-import { ConfirmDialog, Dialog, Divider, ListRow } from '../../../components';
+import { Banner, Button, Dialog, Divider, ListRow, Row, Text } from '../../../components';
+import { useCommonText, useErrorMessage } from '../../../i18n';
 import { useDashboardText } from '../../../i18n/dashboard';
 import { openTab } from '../../../navigation/navigationRef';
 import { useDashboardLinks } from '../hooks/useDashboardLinks';
 import { useDashboardStore } from '../useDashboardStore';
 import { StoreIdentity } from './StoreIdentity';
 
-function LeaveStoreDialog({ onClose }: { onClose: () => void }) {
+function LeaveConfirmation({ onCancel }: { onCancel: () => void }) {
   const t = useDashboardText();
+  const common = useCommonText();
+  const getErrorMessage = useErrorMessage();
   const { store } = useDashboardStore();
   const [leaveStore, { isLoading, error }] = useLeaveStoreMutation();
 
@@ -19,28 +22,30 @@ function LeaveStoreDialog({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <ConfirmDialog
-      visible
-      destructive
-      title={t('leave.title', { store: isolateText(store.name) })}
-      message={t('leave.message')}
-      confirmLabel={t('leave.action')}
-      loading={isLoading}
-      error={error}
-      onConfirm={confirmLeaving}
-      onClose={onClose}
-    />
+    <>
+      <Text tone="secondary">{t('leave.message')}</Text>
+      {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}
+      <Row wrap>
+        <Button
+          flex
+          requiresNetwork
+          variant="danger"
+          label={t('leave.action')}
+          loading={isLoading}
+          onPress={confirmLeaving}
+        />
+        <Button flex variant="secondary" label={common('cancel')} onPress={onCancel} />
+      </Row>
+    </>
   );
 }
 
-export function StoreMenu({ onClose }: { onClose: () => void }) {
+function MenuItems({ onLeave, onClose }: { onLeave: () => void; onClose: () => void }) {
   const t = useDashboardText();
   const { isOwner } = useDashboardStore();
   const links = useDashboardLinks();
-  const [isLeaving, setIsLeaving] = useState(false);
-
   return (
-    <Dialog visible title={t('menu')} onClose={onClose}>
+    <>
       <StoreIdentity />
       <Divider />
       {links.map((link) => (
@@ -55,11 +60,24 @@ export function StoreMenu({ onClose }: { onClose: () => void }) {
           }}
         />
       ))}
-      {!isOwner && (
-        <ListRow icon="logout" tone="error" title={t('leave.action')} onPress={() => setIsLeaving(true)} />
+      {!isOwner && <ListRow icon="logout" tone="error" title={t('leave.action')} onPress={onLeave} />}
+    </>
+  );
+}
+
+/** Confirms leaving in the same dialog, because iOS dismisses only one of two modals that unmount together. */
+export function StoreMenu({ onClose }: { onClose: () => void }) {
+  const t = useDashboardText();
+  const { store } = useDashboardStore();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const title = isLeaving ? t('leave.title', { store: isolateText(store.name) }) : t('menu');
+  return (
+    <Dialog visible title={title} onClose={onClose}>
+      {isLeaving ? (
+        <LeaveConfirmation onCancel={() => setIsLeaving(false)} />
+      ) : (
+        <MenuItems onLeave={() => setIsLeaving(true)} onClose={onClose} />
       )}
-      {/* Nested, because iOS cannot present a modal while a sibling modal is being dismissed. */}
-      {isLeaving && <LeaveStoreDialog onClose={() => setIsLeaving(false)} />}
     </Dialog>
   );
 }

@@ -15,7 +15,7 @@ import { useDashboardText } from '../../../i18n/dashboard';
 import { countCompletedSteps, useFirstSteps } from './useFirstSteps';
 
 const STEP_LINKS: Record<FirstStep, { icon: IconName; path: string }> = {
-  product: { icon: 'package-variant-closed', path: 'products/form' },
+  product: { icon: 'package-variant-closed', path: 'products' },
   logo: { icon: 'image-outline', path: 'settings/profile' },
   deliveryDays: { icon: 'truck-fast-outline', path: 'settings/delivery' },
   policy: { icon: 'shield-check-outline', path: 'settings/policy' },

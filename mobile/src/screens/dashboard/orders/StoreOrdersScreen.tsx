@@ -1,6 +1,5 @@
 import type { Order } from '@nahar/shared/orders/types';
-import { EmptyState, PagedList } from '../../../components';
-import { SplitView } from '../../../components/data';
+import { PagedList } from '../../../components';
 import { useStoreOrdersText } from '../../../i18n/storeOrders';
 import { useIsWide } from '../../../theme';
 import { DashboardTabScreen } from '../components/DashboardTabScreen';
@@ -8,44 +7,10 @@ import { useDashboardNavigation, type DashboardScreenProps } from '../navigation
 import { NoOrders } from './components/NoOrders';
 import { OfflineNotice } from './components/OfflineNotice';
 import { OrderFilters } from './components/OrderFilters';
-import { OrderTable } from './components/OrderTable';
+import { OrderSplitView } from './components/OrderSplitView';
 import { StoreOrderCard } from './components/StoreOrderCard';
 import { StoreOrderDetail } from './components/StoreOrderDetail';
 import { useStoreOrders } from './hooks/useStoreOrders';
-
-interface OrderSplitViewProps {
-  orderId: string | undefined;
-  onSelect: (orderId: string | undefined) => void;
-}
-
-function OrderSplitView({ orderId, onSelect }: OrderSplitViewProps) {
-  const t = useStoreOrdersText();
-  const orderList = useStoreOrders();
-  return (
-    <DashboardTabScreen title={t('title')} scroll={false} width="full">
-      <SplitView
-        list={<OrderTable orderList={orderList} selectedOrderId={orderId} onSelect={onSelect} />}
-        detail={
-          orderId && (
-            <StoreOrderDetail
-              key={orderId}
-              layout="pane"
-              orderId={orderId}
-              onClose={() => onSelect(undefined)}
-            />
-          )
-        }
-        placeholder={
-          <EmptyState
-            icon="clipboard-text-outline"
-            title={t('selectOrder.title')}
-            message={t('selectOrder.message')}
-          />
-        }
-      />
-    </DashboardTabScreen>
-  );
-}
 
 function OrderCardList() {
   const t = useStoreOrdersText();
@@ -77,6 +42,7 @@ function OrderCardList() {
 }
 
 export function StoreOrdersScreen({ route, navigation }: DashboardScreenProps<'StoreOrders'>) {
+  const t = useStoreOrdersText();
   const isWide = useIsWide();
   const orderId = route.params?.orderId;
 
@@ -91,7 +57,13 @@ export function StoreOrdersScreen({ route, navigation }: DashboardScreenProps<'S
     else selectOrder(undefined);
   }
 
-  if (isWide) return <OrderSplitView orderId={orderId} onSelect={selectOrder} />;
+  if (isWide) {
+    return (
+      <DashboardTabScreen title={t('title')} scroll={false} width="full">
+        <OrderSplitView orderId={orderId} onSelect={selectOrder} />
+      </DashboardTabScreen>
+    );
+  }
   return orderId ? (
     <StoreOrderDetail key={orderId} layout="screen" orderId={orderId} onClose={closeOrder} />
   ) : (

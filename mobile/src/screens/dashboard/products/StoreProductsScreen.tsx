@@ -53,13 +53,15 @@ export function StoreProductsScreen({ route, navigation }: DashboardScreenProps<
       />
     </EmptyState>
   ) : (
-    <EmptyState icon="magnify-close" title={t('noMatch.title')}>
-      <Button variant="secondary" label={t('noMatch.clear')} onPress={clearFilters} />
-    </EmptyState>
+    <EmptyState
+      icon="magnify-close"
+      title={t('noMatch.title')}
+      action={{ label: t('noMatch.clear'), onPress: clearFilters }}
+    />
   );
 
   return (
-    <DashboardTabScreen title={t('title')} scroll={false} padded={isWide} width="wide">
+    <DashboardTabScreen title={t('title')} scroll={false} padded={isWide} width="full">
       {isWide ? (
         <>
           {toolbar}

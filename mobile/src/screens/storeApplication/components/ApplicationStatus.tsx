@@ -1,5 +1,4 @@
 import type { Store } from '@nahar/shared/stores/types';
-import { isolateText } from '@nahar/shared/text/bidi';
 import { Banner, Button, Screen } from '../../../components';
 import { useStoreApplicationText } from '../../../i18n/storeApplication';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -25,7 +24,7 @@ export function ApplicationStatus({ store, status }: { store: Store; status: key
       <Banner
         tone={STATUS_TONES[status]}
         title={t(`statuses.${status}.title`)}
-        message={t(`statuses.${status}.message`, { store: isolateText(store.name) })}
+        message={t(`statuses.${status}.message`)}
       />
       <FirstStepsCard storeId={store.id} />
       {status === 'pending' && <WithdrawButton store={store} />}

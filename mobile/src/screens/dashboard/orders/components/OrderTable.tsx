@@ -1,20 +1,12 @@
 import type { Order } from '@nahar/shared/orders/types';
-import {
-  AsyncContent,
-  PagedListFooter,
-  Price,
-  Stack,
-  Text,
-  useLayoutWidth,
-  usePagedItems,
-} from '../../../../components';
-import { DataTable, type Column } from '../../../../components/data';
+import { Price, Stack, Text, useLayoutWidth } from '../../../../components';
+import type { Column } from '../../../../components/data';
+import { PagedTable } from '../../../../components/data/PagedTable';
 import { useStoreOrdersText } from '../../../../i18n/storeOrders';
 import { OrderStatusBadge } from '../../../orders/components/OrderStatusBadge';
 import { useOrderFormat } from '../../../orders/hooks/useOrderFormat';
 import type { StoreOrderList } from '../hooks/useStoreOrders';
 import { NoOrders } from './NoOrders';
-import { OrderFilters } from './OrderFilters';
 import { WaitingTime } from './WaitingTime';
 
 /** A narrower table keeps only the essential columns. */
@@ -76,26 +68,16 @@ export function OrderTable({ orderList, selectedOrderId, onSelect }: OrderTableP
   const columns = useOrderColumns().filter(
     ({ key }) => width >= MIN_FULL_TABLE_WIDTH || ESSENTIAL_COLUMN_KEYS.includes(key),
   );
-  const { query } = orderList;
-  const { items, loadMore } = usePagedItems<Order>(query);
   return (
     <Stack flex padding="lg" onLayout={handleLayout}>
-      <OrderFilters orderList={orderList} />
-      <AsyncContent query={query}>
-        {() => (
-          <DataTable
-            label={t('title')}
-            columns={columns}
-            rows={items}
-            getRowKey={(order) => order.id}
-            selectedKey={selectedOrderId}
-            empty={<NoOrders orderList={orderList} />}
-            onRowPress={(order) => onSelect(order.id)}
-            onEndReached={loadMore}
-          />
-        )}
-      </AsyncContent>
-      <PagedListFooter query={query} />
+      <PagedTable
+        label={t('title')}
+        query={orderList.query}
+        columns={columns}
+        empty={<NoOrders orderList={orderList} />}
+        selectedId={selectedOrderId}
+        onSelect={(order) => onSelect(order.id)}
+      />
     </Stack>
   );
 }

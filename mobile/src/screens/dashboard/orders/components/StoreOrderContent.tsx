@@ -35,7 +35,6 @@ export function StoreOrderContent({ order }: { order: Order }) {
       </Card>
       <OrderItemsCard order={order} />
       <CashCard order={order} dueLabel={t('cashToCollect')} />
-      <OrderTimeline order={order} party="store" />
       <Row wrap>
         <Button
           flex
@@ -49,6 +48,7 @@ export function StoreOrderContent({ order }: { order: Order }) {
         />
         {chatAction && <Button flex compact variant="secondary" {...chatAction} />}
       </Row>
+      <OrderTimeline order={order} party="store" />
     </>
   );
 }

@@ -1,17 +1,7 @@
 import { isOrderOpen } from '@nahar/shared/orders/status';
 import type { Order } from '@nahar/shared/orders/types';
-import { ScrollView } from 'react-native';
-import {
-  AsyncContent,
-  Footer,
-  getVisibleData,
-  IconButton,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '../../../../components';
-import { useCommonText } from '../../../../i18n';
+import { AsyncContent, getVisibleData, Row, Screen } from '../../../../components';
+import { DetailPane } from '../../../../components/data/DetailPane';
 import { useOrdersText } from '../../../../i18n/orders';
 import { LiveBadge } from '../../../orders/components/LiveBadge';
 import { OrderSkeleton } from '../../../orders/components/OrderSkeleton';
@@ -31,7 +21,6 @@ interface StoreOrderDetailProps {
 
 export function StoreOrderDetail({ orderId, layout, onClose }: StoreOrderDetailProps) {
   const t = useOrdersText();
-  const common = useCommonText();
   const format = useOrderFormat();
   const query = useLiveOrder(orderId);
   const order = getVisibleData<Order>(query);
@@ -66,20 +55,13 @@ export function StoreOrderDetail({ orderId, layout, onClose }: StoreOrderDetailP
     );
   }
   return (
-    <Stack flex gap="none" role="region" aria-label={title}>
-      <ScrollView>
-        <Stack padding="lg">
-          <Row>
-            <Text flex role="heading" aria-level={2} variant="title">
-              {title}
-            </Text>
-            {order && <OrderStatusBadge status={order.status} />}
-            <IconButton icon="close" label={common('close')} onPress={onClose} />
-          </Row>
-          {content}
-        </Stack>
-      </ScrollView>
-      {actions && <Footer>{actions}</Footer>}
-    </Stack>
+    <DetailPane
+      title={title}
+      badge={order && <OrderStatusBadge status={order.status} />}
+      footer={actions}
+      onClose={onClose}
+    >
+      {content}
+    </DetailPane>
   );
 }

@@ -23,7 +23,15 @@ export function useStoreOrders() {
     setSearchText('');
   }
 
-  return { query, status, setStatus, searchText, changeSearchText, clearFilters };
+  return {
+    query,
+    filterKey: `${status}:${q}`,
+    status,
+    setStatus,
+    searchText,
+    changeSearchText,
+    clearFilters,
+  };
 }
 
 export type StoreOrderList = ReturnType<typeof useStoreOrders>;

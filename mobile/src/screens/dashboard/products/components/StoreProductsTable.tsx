@@ -3,8 +3,9 @@ import { getColumnHeader } from '@nahar/shared/price-lists/columns';
 import { SIZES } from '@nahar/shared/tokens/metrics';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { AsyncContent, PagedListFooter, usePagedItems, type PagedQuery } from '../../../../components';
-import { DataTable, type Column } from '../../../../components/data';
+import type { PagedQuery } from '../../../../components';
+import type { Column } from '../../../../components/data';
+import { PagedTable } from '../../../../components/data/PagedTable';
 import { useLanguage } from '../../../../i18n';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { ProductLink } from './ProductLink';
@@ -13,12 +14,12 @@ import type { QuickField } from './QuickEditor';
 import { QuickValue } from './QuickValue';
 
 const QUICK_FIELDS: QuickField[] = ['priceIqd', 'offerPriceIqd', 'stock'];
-const VALUE_COLUMN_WIDTH = 144;
+const PRICE_COLUMN_WIDTH = 140;
+const STOCK_COLUMN_WIDTH = 116;
 
 export function StoreProductsTable({ query, empty }: { query: PagedQuery<StoreProduct>; empty: ReactNode }) {
   const t = useStoreProductsText();
   const language = useLanguage();
-  const { items, loadMore } = usePagedItems(query);
   const hasStatusColumn = useWindowDimensions().width >= SIZES.wideContent;
   const renderStatus = (product: StoreProduct) => <ProductStatusBadge product={product} />;
   const columns: Column<StoreProduct>[] = [
@@ -34,26 +35,10 @@ export function StoreProductsTable({ query, empty }: { query: PagedQuery<StorePr
     ...QUICK_FIELDS.map((field) => ({
       key: field,
       title: getColumnHeader(field, language),
-      width: VALUE_COLUMN_WIDTH,
+      width: field === 'stock' ? STOCK_COLUMN_WIDTH : PRICE_COLUMN_WIDTH,
       render: (product: StoreProduct) => <QuickValue product={product} field={field} />,
     })),
   ];
 
-  return (
-    <AsyncContent query={query}>
-      {() => (
-        <>
-          <DataTable
-            label={t('title')}
-            columns={columns}
-            rows={items}
-            getRowKey={({ id }) => id}
-            onEndReached={loadMore}
-            empty={empty}
-          />
-          <PagedListFooter query={query} />
-        </>
-      )}
-    </AsyncContent>
-  );
+  return <PagedTable label={t('title')} query={query} columns={columns} empty={empty} />;
 }

@@ -55,7 +55,12 @@ export function StaffList({ staff }: { staff: StaffMember[] }) {
       flex: 1.5,
       render: (member) => <PermissionBadges member={member} />,
     },
-    { key: 'status', title: t('columns.status'), render: (member) => <MemberStatusBadge member={member} /> },
+    {
+      key: 'status',
+      title: t('columns.status'),
+      width: 140,
+      render: (member) => <MemberStatusBadge member={member} />,
+    },
     {
       key: 'actions',
       title: t('columns.actions'),

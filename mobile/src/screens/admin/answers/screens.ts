@@ -1,1 +1,0 @@
-export { AnswersScreen } from './AnswersScreen';

@@ -1,3 +1,0 @@
-export { CourseEditorScreen } from './CourseEditorScreen';
-export { CoursesScreen } from './CoursesScreen';
-export { LessonEditorScreen } from './LessonEditorScreen';

@@ -1,1 +1,0 @@
-export { ReviewModerationScreen } from './ReviewModerationScreen';

@@ -1,1 +1,0 @@
-export { SupportInboxScreen } from './SupportInboxScreen';

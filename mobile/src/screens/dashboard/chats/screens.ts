@@ -1,3 +1,0 @@
-export { CannedRepliesScreen } from './CannedRepliesScreen';
-export { StoreChatsScreen } from './StoreChatsScreen';
-export { StoreSupportScreen } from './StoreSupportScreen';

@@ -1,1 +1,0 @@
-export { StoreOrdersScreen } from './StoreOrdersScreen';

@@ -1,3 +1,0 @@
-export { ImportProductsScreen } from './ImportProductsScreen';
-export { ProductFormScreen } from './ProductFormScreen';
-export { StoreProductsScreen } from './StoreProductsScreen';
