@@ -114,8 +114,10 @@ describe('uploading', () => {
     });
   });
 
-  test('a file that the device cannot decode is invalid_photo', async () => {
+  test('a file that the device cannot decode is rejected as not a photo', async () => {
     mockDecodedImage(0, 0).renderAsync.mockRejectedValue(new Error('Could not decode the image'));
-    await expect(uploadPhoto(HEIC_PHOTO, UPLOAD_OPTIONS)).rejects.toMatchObject({ code: 'invalid_photo' });
+    await expect(uploadPhoto(HEIC_PHOTO, UPLOAD_OPTIONS)).rejects.toMatchObject({
+      details: { reason: 'not_photo' },
+    });
   });
 });

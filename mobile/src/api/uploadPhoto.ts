@@ -1,12 +1,10 @@
+import { INVALID_PHOTO_ERROR } from '@nahar/shared/media/invalid-photo-error';
 import type { MediaKind } from '@nahar/shared/media/photo-url';
 import { createFileForm } from '../services/fileForm.service';
 import { shrinkPhoto } from '../services/photo.service';
 import type { PickedPhoto } from '../services/pickedPhoto';
-import type { ApiError } from './apiError';
 import { createUploadRequest } from './createUploadRequest';
 import { httpClient } from './httpClient';
-
-const DECODE_ERROR: ApiError = { code: 'invalid_photo', message: 'The device cannot decode the photo' };
 
 interface UploadOptions {
   kind: MediaKind;
@@ -17,7 +15,7 @@ interface UploadOptions {
 
 /** Shrinks and uploads a picked photo, and returns its URL. */
 export async function uploadPhoto(photo: PickedPhoto, options: UploadOptions): Promise<string> {
-  const file = await shrinkPhoto(photo).catch(() => Promise.reject(DECODE_ERROR));
+  const file = await shrinkPhoto(photo).catch(() => Promise.reject(INVALID_PHOTO_ERROR));
   const { data } = await httpClient.request<{ url: string }>({
     ...createUploadRequest('/media', await createFileForm(file)),
     params: { kind: options.kind },

@@ -1,4 +1,5 @@
 import { ERROR_STATUS, type ErrorCode, type ErrorDetails } from '@nahar/shared/api/errors';
+import { INVALID_PHOTO_ERROR } from '@nahar/shared/media/invalid-photo-error';
 import { formatNumber } from '@nahar/shared/text/numbers';
 import { useCallback } from 'react';
 import { defineTranslations } from './defineTranslations';
@@ -8,8 +9,7 @@ const useErrorText = defineTranslations('errors', {
     network: 'Nahar could not be reached. Check your connection and try again.',
     invalid_input: 'Some details are not valid. Check them and try again.',
     wrong_code: 'The code is wrong or has expired.',
-    invalid_photo: 'This file is not a photo that we can read. Choose a JPEG, PNG or WebP.',
-    invalid_file: 'This file could not be read. Choose an Excel or CSV file.',
+    invalidPhoto: 'This file is not a photo that we can read. Choose a JPEG, PNG or WebP.',
     unauthenticated: 'Sign in to continue.',
     forbidden: 'You do not have permission for this.',
     ordering_blocked: 'Ordering is suspended for your account. Contact Nahar support.',
@@ -49,8 +49,7 @@ const useErrorText = defineTranslations('errors', {
     network: 'تعذّر الوصول إلى نهار. تأكد من الإنترنت وأعد المحاولة.',
     invalid_input: 'بعض البيانات غير صحيحة. راجعها وأعد المحاولة.',
     wrong_code: 'الرمز غير صحيح أو انتهت صلاحيته.',
-    invalid_photo: 'هذا الملف ليس صورة يمكن قراءتها. اختر صورة بصيغة JPEG أو PNG أو WebP.',
-    invalid_file: 'تعذّرت قراءة الملف. اختر ملف Excel أو CSV.',
+    invalidPhoto: 'هذا الملف ليس صورة يمكن قراءتها. اختر صورة بصيغة JPEG أو PNG أو WebP.',
     unauthenticated: 'سجّل الدخول للمتابعة.',
     forbidden: 'ليست لديك صلاحية لذلك.',
     ordering_blocked: 'الطلب موقوف على حسابك. راسل دعم نهار.',
@@ -131,7 +130,8 @@ function describeLimit(t: ErrorText, limitName: string, max: number): string {
 
 function describeError(t: ErrorText, error: unknown): string {
   if (!isRequestError(error)) return t('internal');
-  const { limit, max, retryAfterSeconds } = error.details ?? {};
+  const { limit, max, retryAfterSeconds, reason } = error.details ?? {};
+  if (reason === INVALID_PHOTO_ERROR.details.reason) return t('invalidPhoto');
   if (limit && max !== undefined && !retryAfterSeconds) return describeLimit(t, limit, max);
   if (error.code === 'rate_limited')
     return `${t('rate_limited')} ${describeRetryDelay(t, retryAfterSeconds)}`;

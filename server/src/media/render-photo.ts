@@ -1,4 +1,5 @@
 import { LIMITS } from '@nahar/shared/limits';
+import { INVALID_PHOTO_ERROR } from '@nahar/shared/media/invalid-photo-error';
 import { PHOTO_EDGE_PIXELS } from '@nahar/shared/media/photo-size';
 import type { Sharp } from 'sharp';
 import { ApiError, createSizeError } from '../platform/api-error';
@@ -14,7 +15,8 @@ const WEBP_OPTIONS = { quality: 80, effort: 3 };
 let renderQueue: Promise<unknown> = Promise.resolve();
 
 function throwInvalidPhotoError(): never {
-  throw new ApiError('invalid_photo', 'The file is not a complete JPEG, PNG or WebP image');
+  const { code, message, details } = INVALID_PHOTO_ERROR;
+  throw new ApiError(code, message, details);
 }
 
 function resizeImage(image: Sharp, rendition: Rendition): Sharp {

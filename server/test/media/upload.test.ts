@@ -91,8 +91,11 @@ describe('refusals', () => {
     ['an SVG', async () => '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'],
     ['a GIF', () => createImage(8, 8).gif().toBuffer()],
     ['a truncated JPEG', async () => (await createImage(800, 800).jpeg().toBuffer()).subarray(0, 1500)],
-  ])('%s is invalid_photo', async (_, createContent) => {
-    expect((await sendPhoto(await createContent())).code).toBe('invalid_photo');
+  ])('%s is rejected as not a photo', async (_, createContent) => {
+    expect((await sendPhoto(await createContent())).body.error).toMatchObject({
+      code: 'invalid_input',
+      details: { fields: { file: 'invalid' }, reason: 'not_photo' },
+    });
   });
 
   test('the size limit is inclusive', async () => {

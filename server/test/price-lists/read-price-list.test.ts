@@ -227,7 +227,10 @@ describe('rejected files', () => {
     ['a list without a header', Buffer.from('A-1,150000'), 'no_header'],
     ['an unclosed quote', Buffer.from('sku,title\nA,"Panel\nB,Cable'), 'unclosed_quote'],
   ])('%s is rejected with its reason', async (_, content, reason) => {
-    await expect(readPriceList(content)).rejects.toMatchObject({ code: 'invalid_file', details: { reason } });
+    await expect(readPriceList(content)).rejects.toMatchObject({
+      code: 'invalid_input',
+      details: { reason },
+    });
   });
 
   test('the row limit is inclusive', async () => {

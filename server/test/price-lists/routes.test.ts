@@ -94,7 +94,7 @@ test('a file in another encoding is rejected with how to save it', async () => {
     await server.createStore(),
     Buffer.from('sku,title\nA,\xe1\xe6\xcd', 'latin1'),
   );
-  expect(body.error).toMatchObject({ code: 'invalid_file', message: expect.stringContaining('CSV UTF-8') });
+  expect(body.error).toMatchObject({ code: 'invalid_input', message: expect.stringContaining('CSV UTF-8') });
 });
 
 test('the file size limit is inclusive', async () => {

@@ -2,8 +2,6 @@
 export const ERROR_STATUS = {
   invalid_input: 400,
   wrong_code: 400,
-  invalid_photo: 400,
-  invalid_file: 400,
   unauthenticated: 401,
   forbidden: 403,
   ordering_blocked: 403,

@@ -2,7 +2,7 @@ import type { IssueCode } from '../validation/issues';
 import type { ColumnValue } from './column-values';
 import type { ColumnKey } from './columns';
 
-/** `details.reason` of an `invalid_file` error. */
+/** `details.reason` of the `invalid_input` error for an unreadable file. */
 export const FILE_ERROR_REASONS = [
   'encoding',
   'legacy_excel',

@@ -1,4 +1,5 @@
 import type { FileErrorReason } from '@nahar/shared/price-lists/types';
+import { encodeIssue } from '@nahar/shared/validation/issues';
 import { ApiError } from '../../platform/api-error';
 
 const MESSAGES: Record<FileErrorReason, string> = {
@@ -11,5 +12,9 @@ const MESSAGES: Record<FileErrorReason, string> = {
 };
 
 export function createFileError(reason: FileErrorReason, row?: number): ApiError {
-  return new ApiError('invalid_file', MESSAGES[reason] + (row ? ` (row ${row})` : ''), { reason, row });
+  return new ApiError('invalid_input', MESSAGES[reason] + (row ? ` (row ${row})` : ''), {
+    fields: { file: encodeIssue('invalid') },
+    reason,
+    row,
+  });
 }
