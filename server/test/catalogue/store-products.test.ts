@@ -33,7 +33,7 @@ describe('adding a product', () => {
     [{ priceIqd: 1_000_000_001 }, { priceIqd: 'max:1000000000' }],
     [{ priceIqd: '1500.5' }, { priceIqd: 'fractional_dinars' }],
     [{ specs: { crossSection: 'thick' } }, { 'specs.crossSection': 'not_number' }],
-  ])('%j is refused with %j', async (body, expectedFields) => {
+  ])('%j is rejected with %j', async (body, expectedFields) => {
     expect((await postProduct(body)).body.error.details.fields).toEqual(expectedFields);
   });
 
@@ -64,7 +64,7 @@ describe('adding a product', () => {
     expect((await postProduct({ sku: 'cb-٦١' })).code).toBe('sku_taken');
   });
 
-  test("another user's photo is refused", async () => {
+  test("another user's photo is rejected", async () => {
     const photoUrl = await uploadPhoto(await server.createUser(), 'product');
     expect((await postProduct({ photos: [photoUrl] })).body.error.details.fields).toEqual({
       photos: 'invalid',
@@ -101,7 +101,7 @@ describe('editing a product', () => {
     expect(await server.getStock(product)).toBe(20);
   });
 
-  test('a difference that would make the stock negative is refused', async () => {
+  test('a difference that would make the stock negative is rejected', async () => {
     const product = await server.createProduct(store, { stock: 7 });
     expect((await patchProduct(product, { stockDelta: -8 })).body.error.details.fields).toEqual({
       stockDelta: 'min:-7',

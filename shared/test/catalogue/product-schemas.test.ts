@@ -13,7 +13,7 @@ describe('typed input', () => {
     expect(validateProduct({ watts }).watts).toBe(585);
   });
 
-  test('another unit is refused, not ignored', () => {
+  test('another unit is rejected, not ignored', () => {
     expect(() => validateProduct({ watts: '5 kW' })).toThrow('not_number');
   });
 
@@ -46,7 +46,7 @@ describe('specs', () => {
     ['a value outside its range', { efficiency: 101 }, 'max:100'],
     ['a nested value', { origin: { country: 'China' } }, 'invalid'],
     ['a list', ['mono'], 'invalid'],
-  ])('%s is refused', (_, specs, expectedIssue) => {
+  ])('%s is rejected', (_, specs, expectedIssue) => {
     expect(() => validateProduct({ specs })).toThrow(expectedIssue);
   });
 });
