@@ -4,6 +4,9 @@ import { signIn, signOut } from '../src/store/sessionThunks';
 import { store } from '../src/store/store';
 import { mockHttp } from './support/mockHttp';
 
+// The store batches its notifications on a timer, which would otherwise fire after the last test.
+jest.useFakeTimers();
+
 let requests;
 
 function signInTestUser() {
