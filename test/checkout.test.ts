@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { createPhone } from '../server/test/support/factories';
 import {
+  addProductToCart,
   createReturningBuyer,
   getButton,
   getGroup,
@@ -9,6 +11,7 @@ import {
   waitForTotal,
 } from './support/ordering-page';
 import { waitForText } from './support/page-checks';
+import { submitSignInForm } from './support/sign-in';
 import { useBrowser } from './support/use-browser';
 
 const { server, openPage } = await useBrowser();
@@ -135,6 +138,20 @@ describe('the governorate', () => {
     await openCheckout(page);
 
     expect(await page.getByRole('combobox', { name: 'Governorate' }).innerText()).toContain('Baghdad');
+  });
+
+  test('of a guest carries through sign-up to the checkout', async () => {
+    const product = await server.createProduct(await server.createStore());
+    const page = await openPage({ path: `/products/${product.id}`, language: 'en', governorate: 'basra' });
+    await addProductToCart(page);
+    await getButton(page, 'Checkout').click();
+
+    await submitSignInForm(page, server, createPhone());
+    await page.getByLabel('Name').fill('Zainab');
+    await getButton(page, 'Continue').click();
+
+    await waitForText(page, 'Delivery address');
+    expect(await page.getByRole('combobox', { name: 'Governorate' }).innerText()).toContain('Basra');
   });
 
   test('of the checkout applies to the cart', async () => {

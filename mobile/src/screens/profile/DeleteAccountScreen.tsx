@@ -15,7 +15,6 @@ import {
   Text,
   type IconName,
 } from '../../components';
-import { useErrorMessage } from '../../i18n';
 import { usePrivacyText } from '../../i18n/privacy';
 import type { Tone } from '../../theme';
 import { findOwnedStore } from './findOwnedStore';
@@ -41,7 +40,6 @@ function BulletCard({ lines, icon, tone }: { lines: string[]; icon: IconName; to
 
 export function DeleteAccountScreen() {
   const t = usePrivacyText();
-  const getErrorMessage = useErrorMessage();
   const linkTo = useLinkTo();
   const signOut = useSignOut();
   const ownedStore = findOwnedStore(useListMembershipsQuery().data?.items ?? []);
@@ -104,7 +102,7 @@ export function DeleteAccountScreen() {
         confirmationWord={t('deletion.confirmationWord')}
         confirmLabel={t('deletion.confirm')}
         loading={isLoading}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,8 +1,8 @@
 import { useListMembershipsQuery } from '../../api/accountApi';
-import { Banner, ListRow, Screen, SkeletonList } from '../../components';
+import { ListRow, Screen, SkeletonList } from '../../components';
+import { RetryBanner } from '../../components/feedback/RetryBanner';
 import { useIsOnline } from '../../hooks/useConnection';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useCommonText, useErrorMessage } from '../../i18n';
 import { useNavigationText } from '../../i18n/navigation';
 import { usePrivacyText } from '../../i18n/privacy';
 import { useProfileText } from '../../i18n/profile';
@@ -16,21 +16,13 @@ import { SignOutSection } from './components/SignOutSection';
 import { StoresSection } from './components/StoresSection';
 
 function UserStores() {
-  const common = useCommonText();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const { data, error, refetch } = useListMembershipsQuery();
 
   if (data) return <StoresSection memberships={data.items} />;
   if (!isOnline) return null;
   if (!error) return <SkeletonList count={1} />;
-  return (
-    <Banner
-      tone="error"
-      message={getErrorMessage(error)}
-      action={{ label: common('retry'), onPress: refetch }}
-    />
-  );
+  return <RetryBanner error={error} onRetry={refetch} />;
 }
 
 export function ProfileScreen({ navigation: { navigate } }: ScreenProps<'Profile'>) {

@@ -5,6 +5,7 @@ import { useVerifyCodeMutation } from '../../../api/authApi';
 import { Button, CodeInput, Row, showToast, Stack, Text } from '../../../components';
 import { useCommonText, useErrorMessage, useFormat, useLanguage } from '../../../i18n';
 import { useAuthText } from '../../../i18n/auth';
+import { useHardwareBack } from '../../../navigation/useHardwareBack';
 import { useAppDispatch } from '../../../store/hooks';
 import { signIn } from '../../../store/sessionThunks';
 import { useSecondsUntil } from '../hooks/useSecondsUntil';
@@ -31,6 +32,7 @@ export function CodeStep({ sentCode: { phone, resendAt }, onResent, onChangeNumb
   const [error, setError] = useState<ApiError | null>(null);
   const [isResending, setIsResending] = useState(false);
   const isComplete = code.length === SIGN_IN_CODE_LENGTH;
+  useHardwareBack(onChangeNumber);
 
   function changeCode(nextCode: string) {
     setCode(nextCode);

@@ -1,5 +1,6 @@
 import { requestCodeSchema } from '@nahar/shared/accounts/schemas';
 import { formatPhoneForInput } from '@nahar/shared/phone/format-phone';
+import { useRoute } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { Banner, Button, Stack } from '../../../components';
@@ -9,8 +10,15 @@ import { useAuthText } from '../../../i18n/auth';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { onboardingCompleted } from '../../../store/sessionSlice';
+import { useIsFirstRoute } from '../hooks/useIsFirstRoute';
 import { useSendCode, type SentCode } from '../hooks/useSendCode';
 import { StepHeading } from './StepHeading';
+
+/** The titles that say why sign-in has replaced a protected screen. */
+const TITLE_KEYS_BY_ROUTE: Record<string, 'checkoutTitle' | 'chatTitle'> = {
+  Checkout: 'checkoutTitle',
+  NewConversation: 'chatTitle',
+};
 
 interface PhoneStepProps {
   initialPhone?: string;
@@ -24,6 +32,8 @@ export function PhoneStep({ initialPhone = '', onSent }: PhoneStepProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const hasExpiredSession = useAppSelector((state) => state.session.expiredUserId !== null);
+  const isFirstRoute = useIsFirstRoute();
+  const title = t(TITLE_KEYS_BY_ROUTE[useRoute().name] ?? 'title');
   const sendCode = useSendCode();
   const [requestError, setRequestError] = useState<unknown>(null);
 
@@ -44,7 +54,7 @@ export function PhoneStep({ initialPhone = '', onSent }: PhoneStepProps) {
   return (
     <FormikProvider value={form}>
       <Stack>
-        <StepHeading title={t('title')} description={t(hasExpiredSession ? 'sessionExpired' : 'intro')} />
+        <StepHeading title={title} description={t(hasExpiredSession ? 'sessionExpired' : 'intro')} />
         <FormTextField
           name="phone"
           kind="phone"
@@ -59,7 +69,7 @@ export function PhoneStep({ initialPhone = '', onSent }: PhoneStepProps) {
           loading={form.isSubmitting}
           onPress={form.submitForm}
         />
-        <Button variant="secondary" label={t('browseAsGuest')} onPress={browseAsGuest} />
+        {isFirstRoute && <Button variant="secondary" label={t('browseAsGuest')} onPress={browseAsGuest} />}
         <Button
           compact
           variant="text"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card, Logo, Row, Screen, Stack } from '../../../components';
 import { useCommonText } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { createStyles } from '../../../theme';
+import { useIsFirstRoute } from '../hooks/useIsFirstRoute';
 import { LanguageButton } from './LanguageButton';
 import { SignInHero, Sunrise } from './SignInHero';
 
@@ -16,9 +16,8 @@ const TWO_COLUMN_MIN_WIDTH = 1220;
 export function SignInLayout({ showsHero, children }: { showsHero: boolean; children: ReactNode }) {
   const styles = useStyles();
   const common = useCommonText();
-  const navigation = useAppNavigation();
   const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
-  const canGoBack = navigation.canGoBack();
+  const canGoBack = !useIsFirstRoute();
 
   return (
     <Screen

@@ -2,14 +2,13 @@ import type { Address } from '@nahar/shared/accounts/types';
 import { useState } from 'react';
 import { useDeleteAddressMutation } from '../../../api/accountApi';
 import { Card, ConfirmDialog, IconButton, IconDisc, Row, Stack, Text } from '../../../components';
-import { useCommonText, useErrorMessage, useFormat } from '../../../i18n';
+import { useCommonText, useFormat } from '../../../i18n';
 import { useProfileText } from '../../../i18n/profile';
 
 export function AddressCard({ address, onEdit }: { address: Address; onEdit: () => void }) {
   const t = useProfileText();
   const common = useCommonText();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
   const [deleteAddress, { isLoading, error }] = useDeleteAddressMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -49,7 +48,7 @@ export function AddressCard({ address, onEdit }: { address: Address; onEdit: () 
         message={address.details}
         confirmLabel={common('delete')}
         loading={isLoading}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />

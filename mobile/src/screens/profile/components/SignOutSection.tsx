@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useSignOutEverywhereMutation } from '../../../api/authApi';
 import { ConfirmDialog, ListRow } from '../../../components';
-import { useErrorMessage } from '../../../i18n';
 import { usePrivacyText } from '../../../i18n/privacy';
 import { useProfileText } from '../../../i18n/profile';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -13,7 +12,6 @@ type SignOutScope = 'here' | 'everywhere';
 export function SignOutSection() {
   const t = useProfileText();
   const privacyText = usePrivacyText();
-  const getErrorMessage = useErrorMessage();
   const navigation = useAppNavigation();
   const signOut = useSignOut();
   const [signOutEverywhere, { isLoading, error, reset }] = useSignOutEverywhereMutation();
@@ -58,7 +56,7 @@ export function SignOutSection() {
         message={t(`signOut.${scope}Message`)}
         confirmLabel={t(`signOut.${scope}`)}
         loading={isLoading}
-        error={error && getErrorMessage(error)}
+        error={error}
         onConfirm={confirmSignOut}
         onClose={() => setIsConfirming(false)}
       />
