@@ -17,7 +17,7 @@ test('lists the panels in stock by price per watt', async () => {
 
 test('says so when no product is delivered to the governorate', async () => {
   const page = await openPage({ language: 'en', governorate: 'erbil' });
-  await waitForText(page, 'Nothing on sale is delivered to Erbil');
+  await waitForText(page, 'No products are delivered to Erbil');
   expect(await findAxeViolations(page)).toEqual([]);
 });
 
