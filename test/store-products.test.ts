@@ -54,7 +54,7 @@ async function listProducts(store) {
 test('an owner adds a product with reordered portrait photos and a price in Arabic digits', async () => {
   const store = await server.createStore();
   const page = await openProductsPage(store, '', { language: 'ar' });
-  await clickButton(page, 'أضف منتجاً');
+  await clickButton(page, 'إضافة منتج');
   await getField(page, 'اسم المنتج').fill('لوح جينكو');
   await getField(page, 'القدرة').fill('٥٨٥');
   await getField(page, 'السعر').fill('١٥٠٬٠٠٠');

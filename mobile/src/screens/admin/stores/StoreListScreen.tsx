@@ -75,21 +75,22 @@ export function StoreListScreen({ isQueue, ...listProps }: StoreListScreenProps)
       width: 136,
       render: ({ contactPhone }) => contactPhone && format.phone(contactPhone),
     },
-    {
-      key: 'submittedAt',
-      title: t('stores.applied'),
-      render: ({ submittedAt }) => format.timeAgo(submittedAt),
-    },
   ];
+  const submittedColumn: Column<AdminStore> = {
+    key: 'submittedAt',
+    title: t('stores.applied'),
+    render: ({ submittedAt }) => format.timeAgo(submittedAt),
+  };
+  const statusColumn: Column<AdminStore> = {
+    key: 'status',
+    title: t('labels.status'),
+    width: 130,
+    render: ({ status }) => <StoreStatusBadge status={status} />,
+  };
   const columns: Column<AdminStore>[] = [
     { key: 'name', title: t('labels.store'), flex: 1.5, render: renderStoreCell },
     ...(selectedId ? [] : secondaryColumns),
-    {
-      key: 'status',
-      title: t('labels.status'),
-      width: 130,
-      render: ({ status }) => <StoreStatusBadge status={status} />,
-    },
+    isQueue ? submittedColumn : statusColumn,
   ];
 
   return (

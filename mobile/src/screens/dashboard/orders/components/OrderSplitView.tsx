@@ -1,3 +1,5 @@
+import { SIZES } from '@nahar/shared/tokens/metrics';
+import { useWindowDimensions } from 'react-native';
 import { Divider, Stack } from '../../../../components';
 import { SplitView } from '../../../../components/data';
 import { useAutoSelection } from '../../../../hooks/useAutoSelection';
@@ -22,14 +24,26 @@ export function OrderSplitView({ orderId, onSelect }: OrderSplitViewProps) {
     filterKey: orderList.filterKey,
   });
 
+  const filtersFitBesidePane = useWindowDimensions().width >= SIZES.wideContent;
+  const filters = <OrderFilters orderList={orderList} />;
+
   return (
     <Stack flex gap="none">
-      <Stack padding="lg">
-        <OrderFilters orderList={orderList} />
-      </Stack>
-      <Divider />
+      {!filtersFitBesidePane && (
+        <>
+          <Stack padding="lg">{filters}</Stack>
+          <Divider />
+        </>
+      )}
       <SplitView
-        list={<OrderTable orderList={orderList} selectedOrderId={orderId} onSelect={onSelect} />}
+        list={
+          <OrderTable
+            orderList={orderList}
+            header={filtersFitBesidePane && filters}
+            selectedOrderId={orderId}
+            onSelect={onSelect}
+          />
+        }
         detail={
           orderId && <StoreOrderDetail key={orderId} layout="pane" orderId={orderId} onClose={closePane} />
         }

@@ -1,4 +1,5 @@
 import type { Order } from '@nahar/shared/orders/types';
+import type { ReactNode } from 'react';
 import { Price, Stack, Text, useLayoutWidth } from '../../../../components';
 import type { Column } from '../../../../components/data';
 import { PagedTable } from '../../../../components/data/PagedTable';
@@ -15,6 +16,7 @@ const ESSENTIAL_COLUMN_KEYS = ['number', 'status'];
 
 interface OrderTableProps {
   orderList: StoreOrderList;
+  header: ReactNode;
   selectedOrderId: string | undefined;
   onSelect: (orderId: string) => void;
 }
@@ -62,7 +64,7 @@ function useOrderColumns(): Column<Order>[] {
   ];
 }
 
-export function OrderTable({ orderList, selectedOrderId, onSelect }: OrderTableProps) {
+export function OrderTable({ orderList, header, selectedOrderId, onSelect }: OrderTableProps) {
   const t = useStoreOrdersText();
   const [width, handleLayout] = useLayoutWidth(MIN_FULL_TABLE_WIDTH);
   const columns = useOrderColumns().filter(
@@ -70,6 +72,7 @@ export function OrderTable({ orderList, selectedOrderId, onSelect }: OrderTableP
   );
   return (
     <Stack flex padding="lg" onLayout={handleLayout}>
+      {header}
       <PagedTable
         label={t('title')}
         query={orderList.query}
