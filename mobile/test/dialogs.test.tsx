@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Keyboard, Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import Toast from 'react-native-toast-message';
-import { Dialog, showToast, ToastHost } from '../src/components';
+import { Dialog, hideActionToast, showToast, ToastHost } from '../src/components';
 import SelectMenu from '../src/components/inputs/SelectMenu';
 
 function renderDialog() {
@@ -81,6 +81,16 @@ test('a toast stays after its dialog closes', () => {
   act(() => showToast({ message: 'تم الحفظ' }));
   screen.rerender(<AppRoot isDialogOpen={false} />);
   expect(screen.getByText('تم الحفظ')).toBeOnTheScreen();
+});
+
+test.each([
+  ['with an action is hidden', { label: 'السلة', onPress: jest.fn() }, 0],
+  ['without an action stays', undefined, 1],
+])('after a route change, a toast %s', (_name, action, expectedCount) => {
+  render(<ToastHost />);
+  act(() => showToast({ message: 'تم الحفظ', action }));
+  act(hideActionToast);
+  expect(screen.queryAllByText('تم الحفظ')).toHaveLength(expectedCount);
 });
 
 test("each of a select's options is an accessible control", () => {

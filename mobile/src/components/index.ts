@@ -16,7 +16,7 @@ export { OfflineContext } from './feedback/OfflineContext';
 export { ProgressBar } from './feedback/ProgressBar';
 export { Skeleton, SkeletonList } from './feedback/Skeleton';
 export { Spinner } from './feedback/Spinner';
-export { showToast, ToastHost, useErrorToast } from './feedback/toasts';
+export { hideActionToast, showToast, ToastHost, useErrorToast } from './feedback/toasts';
 export type { IconName } from './icons/glyphs';
 export { Icon, IconDisc } from './icons/Icon';
 export { CodeInput } from './inputs/CodeInput';

@@ -6,7 +6,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { hideActionToast } from '../components';
 import { SidebarLayout } from '../components/navigation/SidebarLayout';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
 import { useCommonText } from '../i18n';
@@ -38,6 +39,9 @@ function handleUnhandledAction(action: NavigationAction) {
 function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
   useBackgroundSync();
   const definition = findFocusedDefinition(state);
+  const routeKey = state.routes[state.index]?.key;
+  useEffect(() => hideActionToast(), [routeKey, definition]);
+
   return (
     <SidebarLayout sidebar={!definition?.fullWindow && <MarketSidebar activeTab={definition?.tab} />}>
       {children}

@@ -32,6 +32,11 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+/** Hides a toast whose action belongs to the screen that showed it. */
+export function hideActionToast(): void {
+  if (activeToast?.action) Toast.hide();
+}
+
 export function useErrorToast(): (error: unknown) => void {
   const getErrorMessage = useErrorMessage();
   return useCallback(
