@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { CreateProductInput, UpdateProductInput } from '@nahar/shared/catalogue/product-schemas';
 import type { Product } from '@nahar/shared/catalogue/types';
 import { sql } from 'kysely';
@@ -27,13 +28,24 @@ const BATCH_SIZE = 250;
 const COLUMNS = sql.raw(PRODUCT_ROW_COLUMNS.join(', '));
 const INPUT_COLUMNS = sql.raw(PRODUCT_ROW_COLUMNS.map((column) => `input.${column}`).join(', '));
 
-function* splitIntoBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);
-}
-
 function rethrowSkuConflict(error: unknown): never {
   if (!isUniqueViolation(error, 'products_unique_sku')) throw error;
   throw new ApiError('sku_taken', 'Another product of this store has the same sku');
+}
+
+/** Passes `items` to `writeRows` as batches of JSON rows, deriving each batch while the previous one is written. */
+async function writeInBatches<Item>(
+  items: Item[],
+  toRow: (item: Item) => Record<string, unknown>,
+  writeRows: (rowsJson: string) => Promise<unknown>,
+): Promise<void> {
+  const serializeBatch = (start: number) => JSON.stringify(items.slice(start, start + BATCH_SIZE).map(toRow));
+  let rowsJson = serializeBatch(0);
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    // setImmediate lets the statement reach the socket before the next batch blocks the event loop.
+    const nextRowsJson = setImmediate().then(() => serializeBatch(start + BATCH_SIZE));
+    [rowsJson] = await Promise.all([nextRowsJson, writeRows(rowsJson).catch(rethrowSkuConflict)]);
+  }
 }
 
 function listSearchTexts(inputs: UpdateProductInput[]): string[] {
@@ -47,23 +59,24 @@ export async function insertProducts(
   inputs: CreateProductInput[],
 ): Promise<string[]> {
   const productIds: string[] = [];
-  for (const batch of splitIntoBatches(inputs)) {
-    const rows = batch.map((input) => ({ ...toProductRow(createProductValues(input)), stock: input.stock }));
-    const result = await sql<{ id: string }>`
+  const toRow = (input: CreateProductInput) => ({
+    ...toProductRow(createProductValues(input)),
+    stock: input.stock,
+  });
+  await writeInBatches(inputs, toRow, async (rowsJson) => {
+    const { rows } = await sql<{ id: string }>`
       with inserted as (
         insert into products (store_id, stock, ${COLUMNS})
-        select ${storeId}, stock, ${COLUMNS} from json_populate_recordset(null::products, ${JSON.stringify(rows)})
+        select ${storeId}, stock, ${COLUMNS} from json_populate_recordset(null::products, ${rowsJson})
         returning id, stock
       ), entries as (
         insert into stock_ledger (product_id, delta, cause, user_id)
         select id, stock, ${cause}, ${userId} from inserted where stock > 0
       )
       select id from inserted
-    `
-      .execute(context.database)
-      .catch(rethrowSkuConflict);
-    productIds.push(...result.rows.map(({ id }) => id));
-  }
+    `.execute(context.database);
+    productIds.push(...rows.map(({ id }) => id));
+  });
   await saveSearchWords(context, listSearchTexts(inputs));
   return productIds;
 }
@@ -74,19 +87,17 @@ export async function updateProducts(
   { storeId, userId, cause }: SaveOptions,
   updates: ProductUpdate[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(updates)) {
-    const rows = batch.map(({ current, changes }) => ({
-      ...toProductRow(applyProductChanges(current, changes)),
-      id: current.id,
-    }));
-    await sql`
+  const toRow = ({ current, changes }: ProductUpdate) => ({
+    ...toProductRow(applyProductChanges(current, changes)),
+    id: current.id,
+  });
+  await writeInBatches(updates, toRow, (rowsJson) =>
+    sql`
       update products set (${COLUMNS}) = (${INPUT_COLUMNS})
-      from json_populate_recordset(null::products, ${JSON.stringify(rows)}) as input
+      from json_populate_recordset(null::products, ${rowsJson}) as input
       where products.id = input.id and products.store_id = ${storeId}
-    `
-      .execute(context.database)
-      .catch(rethrowSkuConflict);
-  }
+    `.execute(context.database),
+  );
   const stockChanges = updates.flatMap(({ current, changes }) =>
     changes.stockDelta ? [{ productId: current.id, delta: changes.stockDelta, cause }] : [],
   );
