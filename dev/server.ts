@@ -26,6 +26,9 @@ await runCommand(async () => {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['content-disposition'],
   });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  });
   await seedDemoMarket(context);
   await listenUntilSignal(app, settings);
   printInstructions();

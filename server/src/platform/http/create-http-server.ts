@@ -63,7 +63,6 @@ function registerBodyParsers(app: FastifyInstance): void {
 function registerSecurityHeaders(app: FastifyInstance): void {
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
-    crossOriginResourcePolicy: { policy: 'same-site' },
     xFrameOptions: { action: 'deny' },
   });
   app.addHook('onRequest', (request, reply, done) =>
