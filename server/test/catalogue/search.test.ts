@@ -53,6 +53,8 @@ describe('matching', () => {
     ['singular and plural', 'الواح', ['frame', 'jinko', 'longi']],
     ['the words that every panel implies', 'الواح طاقة شمسية', ['jinko', 'longi']],
     ["a category's long name", 'بطاريات الطاقة الشمسية', ['dyness', 'ritar']],
+    ['a brand joined to a capacity', 'jinko585', ['jinko']],
+    ['a brand and a capacity around a slash', 'LONGi/550', ['longi']],
     ['a trade spelling', 'عاكسة هايبرد', ['growatt']],
     ['a brand in the other script', 'گروات', ['growatt']],
     ['a phrase', 'منظم شحن إي بي إيفر', ['epever']],
@@ -82,6 +84,12 @@ describe('matching', () => {
     ['200 امبير ساعة', 'ritar'],
   ])('reads the capacity %s', async (q, expectedSku) => {
     expect(await searchSkus(q)).toEqual([expectedSku]);
+  });
+
+  test("finds an inverter by its specs' kind and battery voltage", async () => {
+    const specs = { inverterKind: 'hybrid', batteryVolts: 48 };
+    await server.createProduct(store, { sku: 'felicity', category: 'inverter', title: 'Felicity', specs });
+    expect(await searchSkus('انفرتر فيلستي هايبرد 48 فولت')).toEqual(['felicity']);
   });
 
   test('every word must match', async () => {

@@ -2,13 +2,11 @@ import { CATEGORIES, type Category } from '@nahar/shared/catalogue/types';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isNumberWord, splitSegments } from './split-words';
 import { findTerm, tokenizeText, type Token } from './tokenize-text';
-import { UNIT_SPELLINGS } from './trade-terms';
 
-/** Reads `585w` as the capacity `585 & watt`. */
-function buildCapacityQuery([amount = '', unit = '', ...remainingSegments]: string[]): string | undefined {
-  const unitTerm = findTerm(unit) ?? '';
-  const isCapacity = isNumberWord(amount) && unitTerm in UNIT_SPELLINGS && remainingSegments.length === 0;
-  return isCapacity ? `${amount} & ${unitTerm}` : undefined;
+/** Reads a word made only of numbers and trade terms as those parts: `jinko585w` is `jinko & 585 & watt`. */
+function buildCompoundQuery(segments: string[]): string | undefined {
+  const lexemes = segments.map((segment) => (isNumberWord(segment) ? segment : findTerm(segment)));
+  return lexemes.every(Boolean) ? lexemes.join(' & ') : undefined;
 }
 
 /** Reads `tiger-neo` as the separate words `tiger & neo`. */
@@ -22,7 +20,7 @@ function buildTokenQuery({ text, term }: Token): string {
   if (term) return term;
   if (isNumberWord(text)) return text;
   const segments = splitSegments(text);
-  const alternatives = [`${segments.join('')}:*`, buildCapacityQuery(segments), buildHyphenatedQuery(text)];
+  const alternatives = [`${segments.join('')}:*`, buildCompoundQuery(segments), buildHyphenatedQuery(text)];
   return `(${alternatives.filter(Boolean).join(' | ')})`;
 }
 

@@ -37,6 +37,7 @@ function listCapacityLexemes(product: ProductValues): string[] {
     [capacityAh, 'amp'],
     [specs.amps, 'amp'],
     [specs.volts, 'volt'],
+    [specs.batteryVolts, 'volt'],
     [specs.crossSection, 'millimetre'],
   ];
   return capacities.flatMap(([value, unit]) => (typeof value === 'number' ? [String(value), unit] : []));
@@ -48,6 +49,7 @@ export function buildSearchVector(product: ProductValues): string {
     product.category,
     ...(product.category === 'panel' ? IMPLIED_PANEL_TERMS : []),
     foldModelKey(product.batteryType ?? ''),
+    ...(product.specs.inverterKind === 'hybrid' ? ['hybrid'] : []),
     ...listTextLexemes(product.title),
     ...listTextLexemes(product.brand),
     ...listTextLexemes(product.modelKey),
