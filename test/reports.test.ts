@@ -50,7 +50,7 @@ test('a range picked in the Arabic calendar is sent in ASCII', async () => {
   await page.getByRole('button', { name: 'فترة التقرير' }).click();
   await getButton(page, '20 آذار 2026').click();
   await getButton(page, '10 آذار 2026').click();
-  await getButton(page, 'اعرض التقرير').click();
+  await getButton(page, 'عرض التقرير').click();
 
   const [request, download] = await Promise.all([
     page.waitForRequest(/\/reports$/),

@@ -143,7 +143,7 @@ test('an archived product is found under its filter', async () => {
   await page.getByRole('link', { name: product.title }).click();
   await clickButton(page, 'Archive the product');
   await clickButton(page, 'Archive');
-  await waitForText(page, 'Put back on sale');
+  await waitForText(page, 'List it again');
   await clickButton(page, 'Back');
   await clickButton(page, 'Archived 1');
   const getTitles = () => page.getByRole('link', { name: 'panel' }).allInnerTexts();
