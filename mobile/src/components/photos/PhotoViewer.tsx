@@ -10,6 +10,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Stack';
 import { ModalRoot } from '../modals/ModalRoot';
 import { Text } from '../text/Text';
+import { getCachePolicy } from './getCachePolicy';
 import { Pager } from './Pager';
 import { ZoomedPhoto } from './ZoomedPhoto';
 
@@ -39,6 +40,7 @@ function OpenPhotoViewer({
     <Image
       key={pageIndex}
       source={source}
+      cachePolicy={getCachePolicy(source)}
       accessibilityLabel={label}
       contentFit="contain"
       style={styles.photo}

@@ -2,6 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useRef } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { DirectionView } from '../../theme';
+import { getCachePolicy } from './getCachePolicy';
 
 const ZOOM_SCALE = 2.5;
 const CENTER_OFFSET_RATIO = (ZOOM_SCALE - 1) / 2;
@@ -23,6 +24,7 @@ export function ZoomedPhoto({ source, label }: { source: ImageSource | undefined
         <ScrollView ref={horizontalRef} horizontal tabIndex={0}>
           <Image
             source={source}
+            cachePolicy={getCachePolicy(source)}
             accessibilityLabel={label}
             contentFit="contain"
             style={{ width: width * ZOOM_SCALE, height: height * ZOOM_SCALE }}
