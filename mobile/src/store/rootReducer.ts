@@ -34,7 +34,8 @@ export const storedStateReceived = createAction<Partial<RootState>>('storedState
 
 function isAccountChange({ session }: RootState, action: UnknownAction): boolean {
   // Before the profile is complete, as when a new user corrects the number, the data is still a guest's.
-  if (signedOut.match(action)) return selectHasProfile({ session });
+  // Deleting the account or signing out everywhere can expire the sign-in before its response arrives.
+  if (signedOut.match(action)) return selectHasProfile({ session }) || session.expiredUserId !== null;
   if (!signedIn.match(action)) return false;
   const previousUserId = session.user?.id ?? session.expiredUserId;
   return previousUserId !== null && previousUserId !== action.payload.id;
