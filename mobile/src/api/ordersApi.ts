@@ -25,8 +25,9 @@ export const ordersApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Order', 'OrderList', 'Quote'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      getQuote: build.query<Quote, QuoteInput>({
+      getQuote: build.query<Quote & Pick<QuoteInput, 'governorate'>, QuoteInput>({
         query: (data) => ({ url: '/orders/quote', method: 'POST', data }),
+        transformResponse: (quote: Quote, _meta, { governorate }) => ({ ...quote, governorate }),
         providesTags: ['Quote'],
         keepUnusedDataFor: 0,
       }),

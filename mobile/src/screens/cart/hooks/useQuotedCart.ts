@@ -13,5 +13,8 @@ export function useQuotedCart(governorate: Governorate | null) {
     { governorate, items: items.map(({ productId, qty }) => ({ productId, qty })) },
     { skip: items.length === 0 || !isFocused, refetchOnMountOrArgChange: true },
   );
-  return { groups: buildCartGroups(items, quoteQuery.data), quoteQuery };
+  // After a failed request `data` is the previous quote, whose delivery terms hold only for its governorate.
+  const { data, error } = quoteQuery;
+  const quote = error && data?.governorate !== governorate ? undefined : data;
+  return { groups: buildCartGroups(items, quote), quoteQuery };
 }
