@@ -1,4 +1,4 @@
-import type { Review } from '@nahar/shared/reviews/types';
+import { STAR_VALUES, type Review } from '@nahar/shared/reviews/types';
 import { useListMembershipsQuery } from '../../api/accountApi';
 import { useListReviewsInfiniteQuery } from '../../api/reviewsApi';
 import { EmptyState, PagedList, Screen } from '../../components';
@@ -13,7 +13,8 @@ import { ReviewCard } from './components/ReviewCard';
 import { StarFilter } from './components/StarFilter';
 
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
-  const { productId, storeId, stars } = route.params ?? {};
+  const { productId, storeId } = route.params ?? {};
+  const stars = STAR_VALUES.find((candidate) => candidate === route.params?.stars);
   const t = useReviewsText();
   const user = useCurrentUser();
   const memberships = useListMembershipsQuery(undefined, { skip: !user }).data?.items ?? [];
