@@ -38,10 +38,10 @@ export async function recordCheckout(
   idempotencyKey: string,
   checkout: Checkout,
 ): Promise<void> {
-  await database
-    .insertInto('checkouts')
-    .values({ buyerId, idempotencyKey, ...checkout })
-    .execute();
+  await sql`
+    insert into checkouts (buyer_id, idempotency_key, request_hash, order_ids)
+    values (${buyerId}, ${idempotencyKey}, ${checkout.requestHash}, ${checkout.orderIds})
+  `.execute(database);
 }
 
 /** Lists the orders placed under an idempotency key, after waiting for a checkout that is still running. */

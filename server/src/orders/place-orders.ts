@@ -1,17 +1,16 @@
 import { createHash } from 'node:crypto';
 import type { User } from '@nahar/shared/accounts/types';
 import type { PlaceOrdersInput } from '@nahar/shared/orders/schemas';
-import type { Order, QuoteGroup } from '@nahar/shared/orders/types';
-import { changeStock } from '../catalogue/change-stock';
+import type { Order } from '@nahar/shared/orders/types';
 import { lockUser } from '../accounts/users';
 import { ApiError, createRateLimitError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
-import { toJsonb } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
 import { createKeyReusedError } from '../platform/http/idempotency-key';
 import { announceOrderStatus } from './announce-order-status';
 import { assertOrderable } from './assert-orderable';
 import { readCheckoutState, recordCheckout } from './checkouts';
+import { createOrder } from './create-order';
 import { quoteItems } from './quote-items';
 import { readOrders } from './select-orders';
 
@@ -19,41 +18,6 @@ function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrd
   const lines = items.map(({ productId, qty }) => `${productId}:${qty}`).sort();
   const fields = [lines, address.governorate, address.city, address.details, phone, note, expectedTotalIqd];
   return createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
-}
-
-async function createOrder(
-  context: ServerContext,
-  buyerId: string,
-  group: QuoteGroup,
-  { address, phone, note }: PlaceOrdersInput,
-): Promise<string> {
-  const items = group.lines.map(({ priceIqd, stock, ...item }) => item);
-  const createdAt = new Date().toISOString();
-  const { id } = await context.database
-    .insertInto('orders')
-    .values({
-      buyerId,
-      storeId: group.store.id,
-      items: toJsonb(items),
-      subtotalIqd: group.subtotalIqd,
-      deliveryFeeIqd: group.totalIqd - group.subtotalIqd,
-      deliveryDays: group.delivery?.days,
-      governorate: address.governorate,
-      city: address.city,
-      addressDetails: address.details,
-      phone,
-      note,
-      history: toJsonb([{ status: 'pending', at: createdAt, byUserId: buyerId, byParty: 'buyer' }]),
-      createdAt,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await changeStock(
-    context,
-    buyerId,
-    items.map(({ productId, qty }) => ({ productId, delta: -qty, cause: 'order_pending', orderId: id })),
-  );
-  return id;
 }
 
 /** Places one order per store, all or none. A repeat with the same idempotency key returns the same orders. */
@@ -89,11 +53,12 @@ export function placeOrders(
       throw createRateLimitError('pendingOrders', maxPendingOrders);
     }
 
-    const orderIds: string[] = [];
-    for (const group of quote.groups) orderIds.push(await createOrder(transaction, buyer.id, group, input));
-    await recordCheckout(transaction, buyer.id, idempotencyKey, { requestHash, orderIds });
-
-    const orders = await readOrders(transaction, orderIds);
+    const orders: Order[] = [];
+    for (const group of quote.groups) orders.push(await createOrder(transaction, buyer.id, group, input));
+    await recordCheckout(transaction, buyer.id, idempotencyKey, {
+      requestHash,
+      orderIds: orders.map(({ id }) => id),
+    });
     for (const order of orders) await announceOrderStatus(transaction, order);
     return orders;
   });

@@ -1,37 +1,36 @@
 import type { Order } from '@nahar/shared/orders/types';
-import type { InferResult } from 'kysely';
+import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import { equalsAny } from '../platform/database/expressions';
 import { STORE_SUMMARY } from '../stores/store-summary';
 
-/** The base query for orders. `toOrder` maps its rows. */
+/** Selects an order as one column, from `orders` alone, so that a write can return it. `toOrder` maps it. */
+export const ORDER_JSON = sql<Order>`json_build_object(
+  'id', orders.id, 'number', orders.number, 'buyerId', orders.buyer_id, 'storeId', orders.store_id,
+  'buyerName', (select name from users where users.id = orders.buyer_id),
+  'store', (
+    select ${STORE_SUMMARY}::jsonb || jsonb_build_object('contactPhone', contact_phone)
+    from stores where stores.id = orders.store_id
+  ),
+  'items', orders.items, 'subtotalIqd', orders.subtotal_iqd, 'deliveryFeeIqd', orders.delivery_fee_iqd,
+  'totalIqd', orders.total_iqd, 'paymentMethod', 'cod', 'phone', orders.phone, 'note', orders.note,
+  'address', json_build_object(
+    'governorate', orders.governorate, 'city', orders.city, 'details', orders.address_details
+  ),
+  'status', orders.status, 'reason', orders.reason, 'history', orders.history, 'createdAt', orders.created_at,
+  'driverName', orders.driver_name, 'driverPhone', orders.driver_phone, 'expectedDay', orders.expected_day
+)`;
+
 export function selectOrders({ database }: ServerContext) {
-  return database
-    .selectFrom('orders')
-    .innerJoin('stores', 'stores.id', 'orders.storeId')
-    .innerJoin('users', 'users.id', 'orders.buyerId')
-    .selectAll('orders')
-    .select([STORE_SUMMARY.as('store'), 'stores.contactPhone', 'users.name as buyerName']);
+  return database.selectFrom('orders').select(['orders.id', ORDER_JSON.as('order')]);
 }
 
-export function toOrder(row: InferResult<ReturnType<typeof selectOrders>>[number]): Order {
-  const {
-    governorate,
-    city,
-    addressDetails,
-    store,
-    contactPhone,
-    history,
-    deliveryDays,
-    endedAt,
-    ...fields
-  } = row;
+export function toOrder({ order }: { order: Order }): Order {
   return {
-    ...fields,
-    store: { ...store, contactPhone },
-    address: { governorate, city, details: addressDetails },
-    history: history.map((entry) => ({ ...entry, byName: null })),
-    paymentMethod: 'cod',
+    ...order,
+    // PostgreSQL writes a JSON timestamp in its own time zone.
+    createdAt: new Date(order.createdAt).toISOString(),
+    history: order.history.map((entry) => ({ ...entry, byName: null })),
   };
 }
 
