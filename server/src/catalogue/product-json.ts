@@ -2,14 +2,15 @@
 import type { ListedProduct, ProductCard } from '@nahar/shared/catalogue/types';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { sql, type RawBuilder } from 'kysely';
+import { buildJsonObject } from '../platform/database/expressions';
 import { STORE_SUMMARY } from '../stores/store-summary';
 
 const COMMON_FIELDS = sql`
-  'id', products.id, 'storeId', products.store_id, 'sku', products.sku, 'category', products.category,
-  'title', products.title, 'brand', products.brand, 'modelKey', products.model_key,
-  'saleUnit', products.sale_unit, 'priceIqd', products.price_iqd, 'offerPriceIqd', products.offer_price_iqd,
-  'stock', products.stock, 'watts', products.watts, 'batteryType', products.battery_type,
-  'capacityAh', products.capacity_ah, 'photo', products.photos[1], 'store', ${STORE_SUMMARY}
+  products.id, products.store_id as "storeId", products.sku, products.category, products.title, products.brand,
+  products.model_key as "modelKey", products.sale_unit as "saleUnit", products.price_iqd as "priceIqd",
+  products.offer_price_iqd as "offerPriceIqd", products.stock, products.watts,
+  products.battery_type as "batteryType", products.capacity_ah as "capacityAh", products.photos[1] as photo,
+  ${STORE_SUMMARY} as store
 `;
 
 /** The SQL form of `getDeliveryTerms(...).feeIqd`, for sorting by delivered price. */
@@ -30,15 +31,14 @@ function buildDeliveryJson(governorate: Governorate | undefined): RawBuilder<unk
 }
 
 export function buildCardJson(governorate: Governorate | undefined): RawBuilder<ProductCard> {
-  return sql`json_build_object(
-    ${COMMON_FIELDS}, 'delivery', ${buildDeliveryJson(governorate)}, 'specs', products.card_specs
-  )`;
+  return buildJsonObject(sql`
+    ${COMMON_FIELDS}, ${buildDeliveryJson(governorate)} as delivery, products.card_specs as specs
+  `);
 }
 
 export function buildListedProductJson(governorate: Governorate | undefined): RawBuilder<ListedProduct> {
-  return sql`json_build_object(
-    ${COMMON_FIELDS}, 'delivery', ${buildDeliveryJson(governorate)}, 'specs', products.specs,
-    'description', products.description, 'warrantyMonths', products.warranty_months,
-    'photos', products.photos, 'active', products.active
-  )`;
+  return buildJsonObject(sql`
+    ${COMMON_FIELDS}, ${buildDeliveryJson(governorate)} as delivery, products.specs, products.description,
+    products.warranty_months as "warrantyMonths", products.photos, products.active
+  `);
 }

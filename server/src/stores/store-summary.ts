@@ -1,8 +1,9 @@
 import type { StoreSummary } from '@nahar/shared/stores/types';
 import { sql } from 'kysely';
+import { buildJsonObject } from '../platform/database/expressions';
 
 /** Selects a `StoreSummary` in any query that joins `stores`. */
-export const STORE_SUMMARY = sql<StoreSummary>`json_build_object(
-  'id', stores.id, 'name', stores.name, 'verified', stores.verified, 'logoUrl', stores.logo_url,
-  'ratingAvg', stores.rating_avg, 'ratingCount', stores.rating_count
-)`;
+export const STORE_SUMMARY = buildJsonObject<StoreSummary>(sql`
+  stores.id, stores.name, stores.verified, stores.logo_url as "logoUrl",
+  stores.rating_avg as "ratingAvg", stores.rating_count as "ratingCount"
+`);

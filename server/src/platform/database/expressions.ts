@@ -14,3 +14,8 @@ export function equalsAny(column: string, values: readonly unknown[]): RawBuilde
 export function subtractFromNow(seconds: number): RawBuilder<string> {
   return sql`now() - make_interval(secs => ${seconds})`;
 }
+
+/** Builds a JSON object from a select list. It is faster than `json_build_object` and adds no spaces. */
+export function buildJsonObject<Value>(selectList: RawBuilder<unknown>): RawBuilder<Value> {
+  return sql`(select row_to_json(fields) from (select ${selectList}) as fields)`;
+}
