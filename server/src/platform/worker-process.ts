@@ -25,6 +25,8 @@ export function runWorkerProcess<Result>(options: WorkerOptions, request: Serial
   const worker = fork(new URL(`${name}.worker${extension}`, moduleUrl), {
     cwd: resolveServerPath(),
     execArgv: [
+      // The default young generation would add about 30 MB to each worker.
+      '--max-semi-space-size=4',
       ...(extension === '.ts' ? ['--import', 'tsx'] : []),
       ...(maxHeapMegabytes ? [`--max-old-space-size=${maxHeapMegabytes}`] : []),
     ],

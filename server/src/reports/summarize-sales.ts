@@ -1,4 +1,5 @@
 import { getDayStart } from '@nahar/shared/dates/baghdad-time';
+import type { Governorate } from '@nahar/shared/geography/governorates';
 import type { OrderStatus } from '@nahar/shared/orders/status';
 import { getPreviousRange, getSeriesInterval, splitRange } from '@nahar/shared/reports/ranges';
 import type { DayRange, ProductSales, SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
@@ -11,26 +12,39 @@ const DEFAULT_TOP_PRODUCT_COUNT = 10;
 const ORDER_COUNT = sql<number>`count(*)`.as('orderCount');
 const REVENUE = sql<number>`sum(subtotal_iqd + delivery_fee_iqd)`.as('revenueIqd');
 
-async function calculateTotals(
-  context: ServerContext,
-  storeId: string,
-  range: DayRange,
-): Promise<SalesTotals> {
-  const rows = await selectEndedOrders(context, storeId, range)
-    .select(['status', ORDER_COUNT, REVENUE, sql<number>`sum(subtotal_iqd)`.as('goodsIqd')])
-    .groupBy('status')
+interface OrderGroup {
+  status: OrderStatus;
+  governorate: Governorate;
+  orderCount: number;
+  revenueIqd: number;
+  goodsIqd: number;
+}
+
+/** One scan serves both the totals and the sales by governorate. The highest revenue comes first. */
+function groupEndedOrders(context: ServerContext, storeId: string, range: DayRange): Promise<OrderGroup[]> {
+  return selectEndedOrders(context, storeId, range)
+    .select(['status', 'governorate', ORDER_COUNT, REVENUE, sql<number>`sum(subtotal_iqd)`.as('goodsIqd')])
+    .groupBy(['status', 'governorate'])
+    .orderBy('revenueIqd', 'desc')
+    .orderBy('governorate')
     .execute();
-  const findRow = (status: OrderStatus) => rows.find((row) => row.status === status);
-  const { orderCount = 0, revenueIqd = 0, goodsIqd = 0 } = findRow('delivered') ?? {};
+}
+
+function calculateTotals(groups: OrderGroup[]): SalesTotals {
+  const sumField = (status: OrderStatus, field: 'orderCount' | 'revenueIqd' | 'goodsIqd') =>
+    groups.filter((group) => group.status === status).reduce((sum, group) => sum + group[field], 0);
+  const orderCount = sumField('delivered', 'orderCount');
+  const revenueIqd = sumField('delivered', 'revenueIqd');
+  const goodsIqd = sumField('delivered', 'goodsIqd');
   return {
     orderCount,
     revenueIqd,
     goodsIqd,
     deliveryFeesIqd: revenueIqd - goodsIqd,
     averageOrderIqd: orderCount === 0 ? 0 : Math.round(revenueIqd / orderCount),
-    cancelledCount: findRow('cancelled')?.orderCount ?? 0,
-    rejectedCount: findRow('rejected')?.orderCount ?? 0,
-    undeliveredCount: findRow('undelivered')?.orderCount ?? 0,
+    cancelledCount: sumField('cancelled', 'orderCount'),
+    rejectedCount: sumField('rejected', 'orderCount'),
+    undeliveredCount: sumField('undelivered', 'orderCount'),
   };
 }
 
@@ -88,13 +102,10 @@ function listTopProducts(
     .execute();
 }
 
-function listGovernorateSales(context: ServerContext, storeId: string, range: DayRange) {
-  return selectDeliveredOrders(context, storeId, range)
-    .select(['governorate', ORDER_COUNT, REVENUE])
-    .groupBy('governorate')
-    .orderBy('revenueIqd', 'desc')
-    .orderBy('governorate')
-    .execute();
+function listGovernorateSales(groups: OrderGroup[]): SalesSummary['governorates'] {
+  return groups
+    .filter(({ status }) => status === 'delivered')
+    .map(({ governorate, orderCount, revenueIqd }) => ({ governorate, orderCount, revenueIqd }));
 }
 
 /** Call this inside `readSnapshot`, so that the parts of the summary agree with each other. */
@@ -105,12 +116,14 @@ export async function summarizeSales(
   topProductCount = DEFAULT_TOP_PRODUCT_COUNT,
 ): Promise<SalesSummary> {
   const previousRange = getPreviousRange(range);
+  const groups = await groupEndedOrders(context, storeId, range);
+  const previousGroups = await groupEndedOrders(context, storeId, previousRange);
   return {
     ...range,
-    totals: await calculateTotals(context, storeId, range),
-    previous: { ...previousRange, ...(await calculateTotals(context, storeId, previousRange)) },
+    totals: calculateTotals(groups),
+    previous: { ...previousRange, ...calculateTotals(previousGroups) },
     ...(await calculateSeries(context, storeId, range)),
     topProducts: await listTopProducts(context, storeId, range, topProductCount),
-    governorates: await listGovernorateSales(context, storeId, range),
+    governorates: listGovernorateSales(groups),
   };
 }

@@ -18,7 +18,7 @@ import { listSummaryMetrics } from './list-summary-metrics';
 import type { ReportData } from './types';
 
 /** Typst takes about 30 KB of memory per row, so the order list compiles in batches of whole pages. */
-const ORDERS_PER_BATCH = 1000;
+const ORDERS_PER_BATCH = 250;
 
 function createPageData({ language, storeName, summary }: ReportData, pageOffset: number) {
   return {
