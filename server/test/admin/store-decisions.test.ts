@@ -1,3 +1,4 @@
+import { placeOrdersSchema } from '@nahar/shared/orders/schemas';
 import { describe, expect, test } from 'vitest';
 import { decideOnStore } from '../../src/admin/decide-on-store';
 import { placeOrders } from '../../src/orders/place-orders';
@@ -109,7 +110,7 @@ describe('suspension', () => {
     const { store, buyer, product, body } = await prepareCheckout();
     await forceRace(
       server,
-      (transaction) => placeOrders(transaction, buyer, 'key', body),
+      (transaction) => placeOrders(transaction, buyer, 'key', placeOrdersSchema.cast(body)),
       () => sendDecision(store, SUSPENSION),
     );
     expect((await buyer.get('/orders')).items).toMatchObject([{ status: 'rejected' }]);

@@ -1,3 +1,4 @@
+import { placeOrdersSchema } from '@nahar/shared/orders/schemas';
 import { describe, expect, test } from 'vitest';
 import { placeOrders } from '../../src/orders/place-orders';
 import { createCheckoutBody, uploadPhoto } from '../support/factories';
@@ -22,7 +23,7 @@ describe('closing a store', () => {
     const body = await createCheckoutBody(buyer, [[await server.createProduct(store), 1]]);
     const { code } = await forceRace(
       server,
-      (transaction) => placeOrders(transaction, buyer, 'key', body),
+      (transaction) => placeOrders(transaction, buyer, 'key', placeOrdersSchema.cast(body)),
       () => sendClosure(store),
     );
     expect(code).toBe('open_orders');
