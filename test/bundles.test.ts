@@ -10,14 +10,18 @@ const outputDirectory = await mkdtemp(path.join(tmpdir(), 'nahar-export-'));
 
 /** Returns the repository path of every module in the platform's bundles, read from their source maps. */
 async function listBundledModules(platform) {
-  const directory = path.join(outputDirectory, '_expo/static/js', platform);
+  const directory = path.join(getExportDirectory(platform), '_expo/static/js', platform);
   const mapNames = (await readdir(directory)).filter((name) => name.endsWith('.map'));
   const maps = await Promise.all(mapNames.map((name) => readFile(path.join(directory, name), 'utf8')));
   return maps.flatMap((map) => JSON.parse(map).sources);
 }
 
-beforeAll(async () => {
-  const options = ['--platform', 'all', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+function getExportDirectory(platform) {
+  return path.join(outputDirectory, platform === 'web' ? 'web' : 'phones');
+}
+
+async function exportBundles(directory, platformOptions) {
+  const options = [...platformOptions, '--no-bytecode', '--source-maps', '--output-dir', directory];
   await promisify(execFile)('npx', ['expo', 'export', ...options], {
     cwd: new URL('../mobile', import.meta.url),
     env: {
@@ -28,6 +32,18 @@ beforeAll(async () => {
       EXPO_PUBLIC_SERVER_URL: 'https://nahar.example',
     },
   });
+}
+
+beforeAll(async () => {
+  await exportBundles(getExportDirectory('web'), ['--platform', 'web']);
+  // Minifying is slow and changes no import. The web export reuses the build's cache.
+  await exportBundles(getExportDirectory('ios'), [
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--no-minify',
+  ]);
 }, EXPORT_TIMEOUT_MS);
 
 afterAll(() => rm(outputDirectory, { recursive: true, force: true }));
