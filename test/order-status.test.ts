@@ -79,9 +79,13 @@ test('a move whose event is lost on an open socket appears at the next poll', as
     .set({ status: 'confirmed', history: JSON.stringify(history) })
     .where('id', '=', order.id)
     .execute();
-  await page.clock.fastForward(20_000);
 
-  await waitForStatus(page, 'Confirmed');
+  // The poll timer starts only after the first response, so the clock advances in steps.
+  async function advanceClockAndReadStatus() {
+    await page.clock.fastForward(5000);
+    return page.locator('[aria-current="step"]').innerText();
+  }
+  await expect.poll(advanceClockAndReadStatus, { interval: 500 }).toContain('Confirmed');
   expect(await getButton(page, 'Cancel order').count()).toBe(0);
 });
 

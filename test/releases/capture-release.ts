@@ -70,7 +70,7 @@ async function captureSession(user, paths) {
 
 async function captureSessions(market) {
   const { buyer, store, admin, product, conversation, course } = market;
-  const storePaths = ['', '/products', '/orders', '/staff', '/canned-replies', '/reports'].map(
+  const storePaths = ['', '/products', '/orders', '/staff', '/canned-replies'].map(
     (suffix) => `/stores/${store.id}${suffix}`,
   );
   return {

@@ -554,50 +554,50 @@ CREATE TABLE public.worker_heartbeats (
 
 ALTER TABLE ONLY public.socket_io_attachments ALTER COLUMN id SET DEFAULT nextval('public.socket_io_attachments_id_seq'::regclass);
 
-INSERT INTO public.addresses VALUES ('01a2f3c3-a9a6-71c4-bb94-b17d43e03034', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير');
+INSERT INTO public.addresses VALUES ('01a2f3d6-7df1-7217-872b-a8da75bb37c4', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير');
 
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aab4-7343-a065-cc287030f938', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'lesson_updated', NULL, NULL, 'درس معدّل', NULL, NULL, '2027-01-08 05:26:56.433018+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aac5-70e3-a773-45ab740048dd', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'lesson_deleted', NULL, NULL, 'من الأمبير إلى الكيلوواط ساعة', NULL, NULL, '2027-01-08 05:26:56.444884+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aaca-707a-99e8-ee1a06c6d573', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'lesson_deleted', NULL, NULL, 'شمس العراق صيفاً وشتاءً', NULL, NULL, '2027-01-08 05:26:56.456911+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aace-72a3-83be-1d2cfb3c46e5', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'lesson_deleted', NULL, NULL, 'منفصلة أم مرتبطة أم هجينة؟', NULL, NULL, '2027-01-08 05:26:56.4615+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aad2-73ad-95d3-f86a0413061c', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'lesson_deleted', NULL, NULL, 'الكلفة الكاملة ومتى تستردها', NULL, NULL, '2027-01-08 05:26:56.465806+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aade-7250-a4ed-7f76ca10bf5c', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'course_deleted', NULL, NULL, 'أنواع الألواح والبطاريات', NULL, NULL, '2027-01-08 05:26:56.475561+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aae3-73db-9a06-3b730b35851d', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'course_deleted', NULL, NULL, 'تصميم المنظومة ونصبها', NULL, NULL, '2027-01-08 05:26:56.481521+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aaea-715e-8ee5-49bfc1b0c8e8', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'course_deleted', NULL, NULL, 'الصيانة ومعالجة الأعطال', NULL, NULL, '2027-01-08 05:26:56.487831+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aaf3-7285-8314-ff519523f4f4', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أدفع؟', NULL, NULL, '2027-01-08 05:26:56.49868+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aaf7-7147-a548-be3bff4020a9', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'متى يصل طلبي؟', NULL, NULL, '2027-01-08 05:26:56.502485+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aafa-7373-81e0-13d5136dce0a', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كم أجرة التوصيل؟', NULL, NULL, '2027-01-08 05:26:56.505984+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-aafe-7363-9065-73ed22d8681b', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'هل يصل التوصيل إلى محافظتي؟', NULL, NULL, '2027-01-08 05:26:56.510057+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab03-7361-beeb-1f2b9760b141', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف ألغي طلبي أو أعدّله؟', NULL, NULL, '2027-01-08 05:26:56.514726+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab08-7319-b196-1373cec8e067', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'لم يؤكد المتجر طلبي، ماذا أفعل؟', NULL, NULL, '2027-01-08 05:26:56.519908+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab0d-7110-aa35-6c03d22a196b', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'ماذا أفحص عند الاستلام؟', NULL, NULL, '2027-01-08 05:26:56.524557+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab10-7395-9075-c94d23f2f77d', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'هل على المنتجات ضمان؟', NULL, NULL, '2027-01-08 05:26:56.528259+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab14-7156-a8ff-9ea746f2b956', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أُرجع منتجاً تالفاً؟', NULL, NULL, '2027-01-08 05:26:56.531673+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab18-733f-b318-55f0f32026ed', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'طُلب مني عربون أو مبلغ إضافي', NULL, NULL, '2027-01-08 05:26:56.53606+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab1d-7013-8e29-7060d5397085', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'ما معنى شارة «موثّق»؟', NULL, NULL, '2027-01-08 05:26:56.540305+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab23-7164-83de-5bde4600151a', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'ما حجم المنظومة التي أحتاجها؟', NULL, NULL, '2027-01-08 05:26:56.546705+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab26-7260-865c-b0fd4db7136f', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'أي بطارية أختار؟', NULL, NULL, '2027-01-08 05:26:56.550002+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab2e-71fa-9ef3-fc98324c5e9b', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أختار الإنفرتر؟', NULL, NULL, '2027-01-08 05:26:56.553143+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab32-72dd-89fc-66c68ad9ce87', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أقارن بين الألواح؟', NULL, NULL, '2027-01-08 05:26:56.561992+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab36-704a-8095-51b88e185fd9', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'هل السعر يشمل النصب؟', NULL, NULL, '2027-01-08 05:26:56.565521+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab3b-72b0-97b1-0981fccb3093', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أقيّم ما اشتريته؟', NULL, NULL, '2027-01-08 05:26:56.570683+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab40-7019-bd8e-11f1ee2a60bf', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'من يرى رقمي وبياناتي؟', NULL, NULL, '2027-01-08 05:26:56.575238+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab43-735f-9c9a-bf1f0743afe7', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أحذف حسابي؟', NULL, NULL, '2027-01-08 05:26:56.57917+00');
-INSERT INTO public.audit_entries VALUES ('01a2f3c3-ab48-720a-8b9c-65f18307dc55', '01a2f3c3-a929-700d-bd45-e15b317c3702', 'answer_deleted', NULL, NULL, 'كيف أفتح متجراً في نهار؟', NULL, NULL, '2027-01-08 05:26:56.583525+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f18-729b-8648-9fd52a23059a', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'lesson_updated', NULL, NULL, 'درس معدّل', NULL, NULL, '2027-01-08 05:47:30.453081+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f2a-7218-a4ec-508777804588', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'lesson_deleted', NULL, NULL, 'من الأمبير إلى الكيلوواط ساعة', NULL, NULL, '2027-01-08 05:47:30.472711+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f2f-718f-ae34-2873b3bfb9fd', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'lesson_deleted', NULL, NULL, 'شمس العراق صيفاً وشتاءً', NULL, NULL, '2027-01-08 05:47:30.478365+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f33-7147-81d3-ef96e21af625', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'lesson_deleted', NULL, NULL, 'منفصلة أم مرتبطة أم هجينة؟', NULL, NULL, '2027-01-08 05:47:30.482435+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f37-7104-884d-77f6a21f2c88', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'lesson_deleted', NULL, NULL, 'الكلفة الكاملة ومتى تستردها', NULL, NULL, '2027-01-08 05:47:30.486284+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f47-70bc-9637-fc44a04e371b', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'course_deleted', NULL, NULL, 'أنواع الألواح والبطاريات', NULL, NULL, '2027-01-08 05:47:30.499437+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f52-71f6-8043-43aba916e971', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'course_deleted', NULL, NULL, 'تصميم المنظومة ونصبها', NULL, NULL, '2027-01-08 05:47:30.50658+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f59-7155-a0c1-1f091f287f28', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'course_deleted', NULL, NULL, 'الصيانة ومعالجة الأعطال', NULL, NULL, '2027-01-08 05:47:30.519181+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f67-72a5-a5e5-56b0f549d13c', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أدفع؟', NULL, NULL, '2027-01-08 05:47:30.530193+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f72-725d-b88c-a5a4c116b12e', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'متى يصل طلبي؟', NULL, NULL, '2027-01-08 05:47:30.545699+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f76-7154-b6c7-9b2f59ec2ec9', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كم أجرة التوصيل؟', NULL, NULL, '2027-01-08 05:47:30.54956+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f7a-7121-bf31-663d1bad012e', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'هل يصل التوصيل إلى محافظتي؟', NULL, NULL, '2027-01-08 05:47:30.553574+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f83-72cc-b9a2-81af275f1539', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف ألغي طلبي أو أعدّله؟', NULL, NULL, '2027-01-08 05:47:30.562861+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f89-712a-a48d-3b5836506fbb', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'لم يؤكد المتجر طلبي، ماذا أفعل؟', NULL, NULL, '2027-01-08 05:47:30.568512+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f8c-7342-84b2-7d4d80f8651b', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'ماذا أفحص عند الاستلام؟', NULL, NULL, '2027-01-08 05:47:30.572177+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f90-70cb-aca0-dce302085399', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'هل على المنتجات ضمان؟', NULL, NULL, '2027-01-08 05:47:30.575444+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f94-7033-94fc-bd79344e53d0', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أُرجع منتجاً تالفاً؟', NULL, NULL, '2027-01-08 05:47:30.579209+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f99-734a-81fd-a31c96d3ad7a', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'طُلب مني عربون أو مبلغ إضافي', NULL, NULL, '2027-01-08 05:47:30.585058+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7f9d-72e7-9656-bbc771ce9e1f', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'ما معنى شارة «موثّق»؟', NULL, NULL, '2027-01-08 05:47:30.58871+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fa0-73df-8204-40d75ececee2', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'ما حجم المنظومة التي أحتاجها؟', NULL, NULL, '2027-01-08 05:47:30.592356+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fa4-70d0-b032-abbbb1d7384e', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'أي بطارية أختار؟', NULL, NULL, '2027-01-08 05:47:30.595499+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fa7-7138-9a66-137b5c04be39', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أختار الإنفرتر؟', NULL, NULL, '2027-01-08 05:47:30.598655+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fb0-700f-a040-e126cae6f4aa', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أقارن بين الألواح؟', NULL, NULL, '2027-01-08 05:47:30.607306+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fb3-7211-a601-4e541b571056', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'هل السعر يشمل النصب؟', NULL, NULL, '2027-01-08 05:47:30.610879+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fb7-70eb-9580-97727f4b8c63', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أقيّم ما اشتريته؟', NULL, NULL, '2027-01-08 05:47:30.61437+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fc3-73e3-b6b6-5a5f66cb78cb', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'من يرى رقمي وبياناتي؟', NULL, NULL, '2027-01-08 05:47:30.626974+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fcb-72e4-9da9-cbe79f0f2a49', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أحذف حسابي؟', NULL, NULL, '2027-01-08 05:47:30.634944+00');
+INSERT INTO public.audit_entries VALUES ('01a2f3d6-7fcf-7382-a933-740c5a9ef37d', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', 'answer_deleted', NULL, NULL, 'كيف أفتح متجراً في نهار؟', NULL, NULL, '2027-01-08 05:47:30.639185+00');
 
-INSERT INTO public.canned_replies VALUES ('01a2f3c3-a8c0-71a7-92d4-6e3bd6305348', NULL, DEFAULT, 'كيف أطلب من نهار؟', 'أضف ما تحتاجه إلى السلة، ثم أكمل الطلب بعنوانك ورقم هاتفك. سترى المبلغ الكامل مع أجرة التوصيل قبل أن تؤكد.
+INSERT INTO public.canned_replies VALUES ('01a2f3d6-7ce4-7099-a1ec-45c7961891dd', NULL, DEFAULT, 'كيف أطلب من نهار؟', 'أضف ما تحتاجه إلى السلة، ثم أكمل الطلب بعنوانك ورقم هاتفك. سترى المبلغ الكامل مع أجرة التوصيل قبل أن تؤكد.
 إذا كانت في سلتك منتجات من أكثر من متجر، يصبح لكل متجر طلب مستقل بأجرة توصيله.', 'اشتري شراء احجز سلة buy cart');
-INSERT INTO public.canned_replies VALUES ('01a2f3c3-aa8a-729d-b4cf-3f52e7217263', '01a2f3c3-a922-728e-af62-ced5c1b197c8', DEFAULT, 'ما مدة الضمان؟', '12 سنة', '');
+INSERT INTO public.canned_replies VALUES ('01a2f3d6-7eeb-7325-b51e-a8070e37e05a', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', DEFAULT, 'ما مدة الضمان؟', '12 سنة', '');
 
-INSERT INTO public.checkouts VALUES ('01a2f3c3-a925-7135-87a5-917fdb17b621', '5da47906-f05e-4621-8e2d-c1673633f70c', 'BcgwReC5RYmCqXb76LMoBLmq2aSwFkX1T1oAezPyXgI', '{01a2f3c3-a9bd-70b2-b6f0-f485751f062e}');
-INSERT INTO public.checkouts VALUES ('01a2f3c3-a925-7135-87a5-917fdb17b621', '309b93c0-44c5-48e8-adc9-4f459224aa26', '-wNpLBjwFKe2yLBEzmWd34TJfD9AaOH4A9Mq732kU3Q', '{01a2f3c3-a9fe-7169-8261-d0babd7c98cf}');
+INSERT INTO public.checkouts VALUES ('01a2f3d6-7d51-7229-a323-8bce2e314b31', 'ec1f87b8-01cf-4ca6-8cc4-5e9179c8b2fb', 'VB8wYRtQ1AFMBlQCcT9caZTKw_1fsafipOPHML_wN-Q', '{01a2f3d6-7e06-732b-b75e-192a75b9276f}');
+INSERT INTO public.checkouts VALUES ('01a2f3d6-7d51-7229-a323-8bce2e314b31', 'ca0429e4-6723-4478-b22f-e7d65f968be1', 'H3flDscWk4GM3T0184ta768r7-9sQx7zA4C_FzrvZUY', '{01a2f3d6-7e4d-71fe-8fd5-995423814351}');
 
-INSERT INTO public.conversations VALUES ('01a2f3c3-aa75-7075-8b80-1883602cff75', 'official', '01a2f3c3-a925-7135-87a5-917fdb17b621', NULL, 1, '01a2f3c3-aa81-7203-8191-a8de4d07675e', '2027-01-08 05:26:56.38559+00', true, 0, 0, 0, 1);
-INSERT INTO public.conversations VALUES ('01a2f3c3-aa15-71a3-bc53-991284386937', 'store', '01a2f3c3-a925-7135-87a5-917fdb17b621', '01a2f3c3-a922-728e-af62-ced5c1b197c8', 4, '01a2f3c3-aa6b-7312-bb37-98dec4ee667c', '2027-01-08 05:26:56.36386+00', false, 4, 0, 0, 3);
+INSERT INTO public.conversations VALUES ('01a2f3d6-7ed3-722a-986b-39b043857adc', 'official', '01a2f3d6-7d51-7229-a323-8bce2e314b31', NULL, 1, '01a2f3d6-7ee2-7016-b723-3ff53c7f5c06', '2027-01-08 05:47:30.402096+00', true, 0, 0, 0, 1);
+INSERT INTO public.conversations VALUES ('01a2f3d6-7e69-7137-a7ab-5dd91e343a28', 'store', '01a2f3d6-7d51-7229-a323-8bce2e314b31', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', 4, '01a2f3d6-7eca-72fb-90d3-fc6b8a758073', '2027-01-08 05:47:30.378852+00', false, 4, 0, 0, 3);
 
-INSERT INTO public.courses VALUES ('01a2f3c3-a8c9-719c-bc78-862fbe6e5402', 'basics', 'أساسيات الطاقة الشمسية', 'من أمبير المولدة إلى الكيلوواط ساعة: كيف تعمل المنظومة، وكم تعطيك شمس العراق، ومتى تسترد كلفتها.', 'published', 1);
+INSERT INTO public.courses VALUES ('01a2f3d6-7cf0-718a-abb2-b8b7d5776c0d', 'basics', 'أساسيات الطاقة الشمسية', 'من أمبير المولدة إلى الكيلوواط ساعة: كيف تعمل المنظومة، وكم تعطيك شمس العراق، ومتى تسترد كلفتها.', 'published', 1);
 
-INSERT INTO public.delivered_lines VALUES ('01a2f3c3-a9bd-70b2-b6f0-f485751f062e', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a996-717f-89f2-eb2f9a26e800', '2027-01-08 05:26:56.236+00', 150000, 1);
+INSERT INTO public.delivered_lines VALUES ('01a2f3d6-7e06-732b-b75e-192a75b9276f', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7de0-72c7-87de-c6c079e40104', '2027-01-08 05:47:30.235+00', 150000, 1);
 
 INSERT INTO public.installed_answers VALUES ('place-order');
 INSERT INTO public.installed_answers VALUES ('cash-payment');
@@ -621,120 +621,120 @@ INSERT INTO public.installed_answers VALUES ('privacy');
 INSERT INTO public.installed_answers VALUES ('delete-account');
 INSERT INTO public.installed_answers VALUES ('open-store');
 
-INSERT INTO public.installed_course_content VALUES ('basics', '01a2f3c3-a8c9-719c-bc78-862fbe6e5402');
-INSERT INTO public.installed_course_content VALUES ('basics/how-it-works', '01a2f3c3-a8cd-70f9-9e5a-871866f912ba');
-INSERT INTO public.installed_course_content VALUES ('basics/units', '01a2f3c3-a8cd-7320-9fbd-aeb79994129b');
-INSERT INTO public.installed_course_content VALUES ('basics/sun-hours', '01a2f3c3-a8cd-739d-9fe0-6f6f851f1ee8');
-INSERT INTO public.installed_course_content VALUES ('basics/system-types', '01a2f3c3-a8ce-7013-ad76-346305ad5c16');
-INSERT INTO public.installed_course_content VALUES ('basics/payback', '01a2f3c3-a8ce-70ea-8250-4a34b41204ea');
-INSERT INTO public.installed_course_content VALUES ('types', '01a2f3c3-a8cf-7241-bd48-6f3fcaf99c03');
-INSERT INTO public.installed_course_content VALUES ('types/panel-types', '01a2f3c3-a8d1-7324-83fb-530a775a06e4');
-INSERT INTO public.installed_course_content VALUES ('types/panel-label', '01a2f3c3-a8d1-73ce-8df1-69d6643232fc');
-INSERT INTO public.installed_course_content VALUES ('types/battery-types', '01a2f3c3-a8d2-70a8-9dcf-0a537ea6ce86');
-INSERT INTO public.installed_course_content VALUES ('types/battery-banks', '01a2f3c3-a8d2-7134-bcd6-63cba7b0125a');
-INSERT INTO public.installed_course_content VALUES ('types/inverters', '01a2f3c3-a8d2-71de-aac1-c51110d0ddb3');
-INSERT INTO public.installed_course_content VALUES ('design-install', '01a2f3c3-a8d3-72b6-a640-4ec0fd3e7f36');
-INSERT INTO public.installed_course_content VALUES ('design-install/loads', '01a2f3c3-a8d6-715d-b763-b417ff6780d3');
-INSERT INTO public.installed_course_content VALUES ('design-install/sizing', '01a2f3c3-a8d6-7223-ab28-8c6d3c3bc368');
-INSERT INTO public.installed_course_content VALUES ('design-install/strings', '01a2f3c3-a8d6-728d-8d19-c5e169c9a9bd');
-INSERT INTO public.installed_course_content VALUES ('design-install/cables', '01a2f3c3-a8d6-7313-bfb4-4b4b08dc7141');
-INSERT INTO public.installed_course_content VALUES ('design-install/mounting', '01a2f3c3-a8d6-7377-b74e-dd91a15bdc3d');
-INSERT INTO public.installed_course_content VALUES ('design-install/handover', '01a2f3c3-a8d6-73cf-9135-e40c8110d15e');
-INSERT INTO public.installed_course_content VALUES ('maintenance', '01a2f3c3-a8d7-7371-a941-d232bf136767');
-INSERT INTO public.installed_course_content VALUES ('maintenance/cleaning', '01a2f3c3-a8d9-730d-824f-71ffccf0953c');
-INSERT INTO public.installed_course_content VALUES ('maintenance/heat', '01a2f3c3-a8d9-73c4-818e-62ad0b156592');
-INSERT INTO public.installed_course_content VALUES ('maintenance/battery-care', '01a2f3c3-a8da-7078-9612-939e4552192f');
-INSERT INTO public.installed_course_content VALUES ('maintenance/troubleshooting', '01a2f3c3-a8da-712e-8e6f-8e9fecb6ccea');
-INSERT INTO public.installed_course_content VALUES ('maintenance/emergencies', '01a2f3c3-a8da-71e8-9d9b-9ba9d78605b4');
+INSERT INTO public.installed_course_content VALUES ('basics', '01a2f3d6-7cf0-718a-abb2-b8b7d5776c0d');
+INSERT INTO public.installed_course_content VALUES ('basics/how-it-works', '01a2f3d6-7cf4-7272-ab25-63a1ca4589cf');
+INSERT INTO public.installed_course_content VALUES ('basics/units', '01a2f3d6-7cf5-70ea-ab86-c77feac58d64');
+INSERT INTO public.installed_course_content VALUES ('basics/sun-hours', '01a2f3d6-7cf5-7183-8e5c-f1d72f9448d4');
+INSERT INTO public.installed_course_content VALUES ('basics/system-types', '01a2f3d6-7cf5-71f9-9340-1a89bab160fa');
+INSERT INTO public.installed_course_content VALUES ('basics/payback', '01a2f3d6-7cf5-72db-b2f3-4c0fa1afbbbb');
+INSERT INTO public.installed_course_content VALUES ('types', '01a2f3d6-7cf7-704c-844b-5a8461ab5c70');
+INSERT INTO public.installed_course_content VALUES ('types/panel-types', '01a2f3d6-7cf9-720f-adc2-034212513f72');
+INSERT INTO public.installed_course_content VALUES ('types/panel-label', '01a2f3d6-7cf9-728c-83ce-f6cc62d7e2d3');
+INSERT INTO public.installed_course_content VALUES ('types/battery-types', '01a2f3d6-7cf9-7325-ac68-36aba996cdd6');
+INSERT INTO public.installed_course_content VALUES ('types/battery-banks', '01a2f3d6-7cf9-7385-a3d5-b9e9cabfc477');
+INSERT INTO public.installed_course_content VALUES ('types/inverters', '01a2f3d6-7cf9-73e4-a2ef-ad75e8aa37a7');
+INSERT INTO public.installed_course_content VALUES ('design-install', '01a2f3d6-7cfb-7074-851a-2a98ec7cd739');
+INSERT INTO public.installed_course_content VALUES ('design-install/loads', '01a2f3d6-7cfd-72cf-8e69-40684c8d12c1');
+INSERT INTO public.installed_course_content VALUES ('design-install/sizing', '01a2f3d6-7cfd-7369-8ea0-ebfa68f53d3c');
+INSERT INTO public.installed_course_content VALUES ('design-install/strings', '01a2f3d6-7cfd-73ca-b5a0-b62e9ecefc99');
+INSERT INTO public.installed_course_content VALUES ('design-install/cables', '01a2f3d6-7cfe-706a-90f5-0049443ebd84');
+INSERT INTO public.installed_course_content VALUES ('design-install/mounting', '01a2f3d6-7cfe-70e3-a808-940774d6e370');
+INSERT INTO public.installed_course_content VALUES ('design-install/handover', '01a2f3d6-7cfe-7142-bf60-69faa206f486');
+INSERT INTO public.installed_course_content VALUES ('maintenance', '01a2f3d6-7cff-7109-875f-cf2ee98ce676');
+INSERT INTO public.installed_course_content VALUES ('maintenance/cleaning', '01a2f3d6-7d01-7191-8420-0f3735822547');
+INSERT INTO public.installed_course_content VALUES ('maintenance/heat', '01a2f3d6-7d01-7216-bafa-63255d2c2d6c');
+INSERT INTO public.installed_course_content VALUES ('maintenance/battery-care', '01a2f3d6-7d01-726d-ab1c-582c1d099e0d');
+INSERT INTO public.installed_course_content VALUES ('maintenance/troubleshooting', '01a2f3d6-7d01-72e3-bd9d-bbdec570bf83');
+INSERT INTO public.installed_course_content VALUES ('maintenance/emergencies', '01a2f3d6-7d01-7353-8461-5f807a02e87d');
 
-INSERT INTO public.kit_parts VALUES ('01a2f3c3-a996-717f-89f2-eb2f9a26e800', '01a2f3c3-a922-728e-af62-ced5c1b197c8', 150000, NULL, NULL, 98, 585, NULL, 'panel', NULL);
+INSERT INTO public.kit_parts VALUES ('01a2f3d6-7de0-72c7-87de-c6c079e40104', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', 150000, NULL, NULL, 98, 585, NULL, 'panel', NULL);
 
-INSERT INTO public.kysely_migration VALUES ('0001-platform', '2027-01-08T05:26:55.797Z');
-INSERT INTO public.kysely_migration VALUES ('0002-accounts', '2027-01-08T05:26:55.814Z');
-INSERT INTO public.kysely_migration VALUES ('0003-stores', '2027-01-08T05:26:55.826Z');
-INSERT INTO public.kysely_migration VALUES ('0004-catalogue', '2027-01-08T05:26:55.844Z');
-INSERT INTO public.kysely_migration VALUES ('0005-orders', '2027-01-08T05:26:55.855Z');
-INSERT INTO public.kysely_migration VALUES ('0006-notifications', '2027-01-08T05:26:55.861Z');
-INSERT INTO public.kysely_migration VALUES ('0007-media', '2027-01-08T05:26:55.867Z');
-INSERT INTO public.kysely_migration VALUES ('0008-reports', '2027-01-08T05:26:55.873Z');
-INSERT INTO public.kysely_migration VALUES ('0009-reviews', '2027-01-08T05:26:55.882Z');
-INSERT INTO public.kysely_migration VALUES ('0010-chat', '2027-01-08T05:26:55.900Z');
-INSERT INTO public.kysely_migration VALUES ('0011-admin', '2027-01-08T05:26:55.908Z');
-INSERT INTO public.kysely_migration VALUES ('0012-courses', '2027-01-08T05:26:55.919Z');
-INSERT INTO public.kysely_migration VALUES ('0013-planner', '2027-01-08T05:26:55.923Z');
+INSERT INTO public.kysely_migration VALUES ('0001-platform', '2027-01-08T05:47:29.682Z');
+INSERT INTO public.kysely_migration VALUES ('0002-accounts', '2027-01-08T05:47:29.707Z');
+INSERT INTO public.kysely_migration VALUES ('0003-stores', '2027-01-08T05:47:29.724Z');
+INSERT INTO public.kysely_migration VALUES ('0004-catalogue', '2027-01-08T05:47:29.752Z');
+INSERT INTO public.kysely_migration VALUES ('0005-orders', '2027-01-08T05:47:29.770Z');
+INSERT INTO public.kysely_migration VALUES ('0006-notifications', '2027-01-08T05:47:29.779Z');
+INSERT INTO public.kysely_migration VALUES ('0007-media', '2027-01-08T05:47:29.790Z');
+INSERT INTO public.kysely_migration VALUES ('0008-reports', '2027-01-08T05:47:29.800Z');
+INSERT INTO public.kysely_migration VALUES ('0009-reviews', '2027-01-08T05:47:29.812Z');
+INSERT INTO public.kysely_migration VALUES ('0010-chat', '2027-01-08T05:47:29.840Z');
+INSERT INTO public.kysely_migration VALUES ('0011-admin', '2027-01-08T05:47:29.852Z');
+INSERT INTO public.kysely_migration VALUES ('0012-courses', '2027-01-08T05:47:29.867Z');
+INSERT INTO public.kysely_migration VALUES ('0013-planner', '2027-01-08T05:47:29.873Z');
 
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 
-INSERT INTO public.lesson_progress VALUES ('01a2f3c3-a925-7135-87a5-917fdb17b621', '01a2f3c3-a8cd-70f9-9e5a-871866f912ba', '2027-01-08 05:26:56.41241+00');
+INSERT INTO public.lesson_progress VALUES ('01a2f3d6-7d51-7229-a323-8bce2e314b31', '01a2f3d6-7cf4-7272-ab25-63a1ca4589cf', '2027-01-08 05:47:30.430877+00');
 
-INSERT INTO public.lessons VALUES ('01a2f3c3-a8cd-70f9-9e5a-871866f912ba', '01a2f3c3-a8c9-719c-bc78-862fbe6e5402', 'درس معدّل', 'نص كتبته الإدارة
+INSERT INTO public.lessons VALUES ('01a2f3d6-7cf4-7272-ab25-63a1ca4589cf', '01a2f3d6-7cf0-718a-abb2-b8b7d5776c0d', 'درس معدّل', 'نص كتبته الإدارة
 
 ![رسم](/api/diagrams/system-overview.webp)', '{/api/diagrams/system-overview.webp}', 1, 'published', 1);
 
-INSERT INTO public.media VALUES ('3f809a37-14e4-4e7e-9770-e4f0709e8aa5', 'product', '01a2f3c3-a917-704a-a01c-32001753b7e9', '2027-01-08 05:26:56.145126+00');
-INSERT INTO public.media VALUES ('191fbd9f-dc3a-42e2-a705-1702d09e6892', 'chat', '01a2f3c3-a925-7135-87a5-917fdb17b621', '2027-01-08 05:26:56.331432+00');
+INSERT INTO public.media VALUES ('1f56ea94-4703-478c-a54e-050773911e2f', 'product', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', '2027-01-08 05:47:30.138977+00');
+INSERT INTO public.media VALUES ('58c220b1-b759-486f-9930-5778da9beac3', 'chat', '01a2f3d6-7d51-7229-a323-8bce2e314b31', '2027-01-08 05:47:30.348124+00');
 
-INSERT INTO public.messages VALUES ('01a2f3c3-aa3d-71ed-a330-feed2e9dfa7f', '01a2f3c3-aa15-71a3-bc53-991284386937', 1, '9569eefe-0f1f-4a38-8c0e-31eac3825009', 'customer', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'أنا أحمد علي، رقمي +9647701000003', NULL, NULL, NULL, false, '2027-01-08 05:26:56.317572+00');
-INSERT INTO public.messages VALUES ('01a2f3c3-aa4e-71bb-b35b-80ee11177cf9', '01a2f3c3-aa15-71a3-bc53-991284386937', 2, '56936ef4-99de-47e1-8cac-34b4e2afd523', 'customer', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'السلام عليكم', '/api/media/191fbd9f-dc3a-42e2-a705-1702d09e6892/full.webp', NULL, NULL, false, '2027-01-08 05:26:56.334513+00');
-INSERT INTO public.messages VALUES ('01a2f3c3-aa5d-7167-aacb-3c1cdbeb8fc8', '01a2f3c3-aa15-71a3-bc53-991284386937', 3, '519c35c0-d24d-4627-ae8c-121e20a86b4e', 'customer', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'السلام عليكم', NULL, NULL, '01a2f3c3-a9fe-7169-8261-d0babd7c98cf', false, '2027-01-08 05:26:56.349469+00');
-INSERT INTO public.messages VALUES ('01a2f3c3-aa6b-7312-bb37-98dec4ee667c', '01a2f3c3-aa15-71a3-bc53-991284386937', 4, 'e01adda5-663c-4f14-bf62-d221db1a072e', 'agent', '01a2f3c3-a917-704a-a01c-32001753b7e9', 'أهلاً أحمد علي', NULL, NULL, NULL, false, '2027-01-08 05:26:56.36386+00');
-INSERT INTO public.messages VALUES ('01a2f3c3-aa81-7203-8191-a8de4d07675e', '01a2f3c3-aa75-7075-8b80-1883602cff75', 1, '9de75857-f016-4bad-8593-190fd817295d', 'customer', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'محلة الكوت، قرب جامع الزبير', NULL, NULL, NULL, false, '2027-01-08 05:26:56.38559+00');
+INSERT INTO public.messages VALUES ('01a2f3d6-7e9d-7237-924a-2e34fd3063e0', '01a2f3d6-7e69-7137-a7ab-5dd91e343a28', 1, 'ee4ed7db-4966-4a3e-80b5-79d891d1cb45', 'customer', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'أنا أحمد علي، رقمي +9647701000003', NULL, NULL, NULL, false, '2027-01-08 05:47:30.333653+00');
+INSERT INTO public.messages VALUES ('01a2f3d6-7eaf-7101-a279-860c12cfef12', '01a2f3d6-7e69-7137-a7ab-5dd91e343a28', 2, '1f92756d-b408-460d-aa27-ceb8411642c3', 'customer', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'السلام عليكم', '/api/media/58c220b1-b759-486f-9930-5778da9beac3/full.webp', NULL, NULL, false, '2027-01-08 05:47:30.351329+00');
+INSERT INTO public.messages VALUES ('01a2f3d6-7ebd-701e-9c68-d88c90bfb995', '01a2f3d6-7e69-7137-a7ab-5dd91e343a28', 3, '9b4464e9-7637-4303-9260-4ec0d9db26b1', 'customer', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'السلام عليكم', NULL, NULL, '01a2f3d6-7e4d-71fe-8fd5-995423814351', false, '2027-01-08 05:47:30.365107+00');
+INSERT INTO public.messages VALUES ('01a2f3d6-7eca-72fb-90d3-fc6b8a758073', '01a2f3d6-7e69-7137-a7ab-5dd91e343a28', 4, 'db84990a-7fe9-4a8c-948e-048f630768a2', 'agent', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', 'أهلاً أحمد علي', NULL, NULL, NULL, false, '2027-01-08 05:47:30.378852+00');
+INSERT INTO public.messages VALUES ('01a2f3d6-7ee2-7016-b723-3ff53c7f5c06', '01a2f3d6-7ed3-722a-986b-39b043857adc', 1, '3e9a787b-5a3b-40ca-a0a0-04b7c3cae7de', 'customer', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'محلة الكوت، قرب جامع الزبير', NULL, NULL, NULL, false, '2027-01-08 05:47:30.402096+00');
 
-INSERT INTO public.notifications VALUES ('01a2f3c3-a9c1-7133-852d-2f367b0a1687', '01a2f3c3-a917-704a-a01c-32001753b7e9', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', false, '2027-01-08 05:26:56.18414+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-a9c1-7266-9c0c-3406dfa89c97', '01a2f3c3-a92c-7047-8991-692c9b2dcea7', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', false, '2027-01-08 05:26:56.18414+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-a9d4-7342-ad0f-fedd444fa92f', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'order_confirmed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', false, '2027-01-08 05:26:56.205402+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-a9e2-7290-9912-20650ce75d4a', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'order_shipped', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', false, '2027-01-08 05:26:56.221424+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-a9ef-71bf-83a9-060da839c708', '01a2f3c3-a925-7135-87a5-917fdb17b621', 'order_delivered', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', false, '2027-01-08 05:26:56.234061+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-aa00-71d1-b30d-e0eda4d70f7a', '01a2f3c3-a917-704a-a01c-32001753b7e9', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10002}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9fe-7169-8261-d0babd7c98cf', false, '2027-01-08 05:26:56.252202+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-aa00-7202-8f02-3369a1c073f8', '01a2f3c3-a92c-7047-8991-692c9b2dcea7', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10002}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a9fe-7169-8261-d0babd7c98cf', false, '2027-01-08 05:26:56.252202+00');
-INSERT INTO public.notifications VALUES ('01a2f3c3-aa0c-73db-a681-3de7522771e3', '01a2f3c3-a917-704a-a01c-32001753b7e9', 'review_received', '{"storeName": "شمس الرافدين", "productTitle": "لوح شمسي 585 واط"}', '01a2f3c3-a922-728e-af62-ced5c1b197c8', NULL, false, '2027-01-08 05:26:56.263335+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e0a-72f8-9446-f42f29f4dd4c', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e06-732b-b75e-192a75b9276f', false, '2027-01-08 05:47:30.178222+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e0b-705c-84e9-01dd594b9a3f', '01a2f3d6-7d5a-7241-bb91-b99f8d567320', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e06-732b-b75e-192a75b9276f', false, '2027-01-08 05:47:30.178222+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e24-71d9-8c06-8f69a20474fd', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'order_confirmed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e06-732b-b75e-192a75b9276f', false, '2027-01-08 05:47:30.202314+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e31-711e-b550-d7169032a4c8', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'order_shipped', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e06-732b-b75e-192a75b9276f', false, '2027-01-08 05:47:30.221261+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e3e-707d-b564-22a568604a92', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 'order_delivered', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10001}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e06-732b-b75e-192a75b9276f', false, '2027-01-08 05:47:30.23321+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e4f-724d-8c01-c000c5014b25', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10002}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e4d-71fe-8fd5-995423814351', false, '2027-01-08 05:47:30.251179+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e4f-7289-9073-8423fe18ec8b', '01a2f3d6-7d5a-7241-bb91-b99f8d567320', 'store_order_placed', '{"totalIqd": 160000, "storeName": "شمس الرافدين", "orderNumber": 10002}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7e4d-71fe-8fd5-995423814351', false, '2027-01-08 05:47:30.251179+00');
+INSERT INTO public.notifications VALUES ('01a2f3d6-7e5e-716b-b957-f45fd76517aa', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', 'review_received', '{"storeName": "شمس الرافدين", "productTitle": "لوح شمسي 585 واط"}', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', NULL, false, '2027-01-08 05:47:30.264406+00');
 
-INSERT INTO public.orders VALUES ('01a2f3c3-a9bd-70b2-b6f0-f485751f062e', 10001, '01a2f3c3-a925-7135-87a5-917fdb17b621', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '[{"qty": 1, "photo": "/api/media/3f809a37-14e4-4e7e-9770-e4f0709e8aa5/full.webp", "title": "لوح شمسي 585 واط", "category": "panel", "saleUnit": "piece", "productId": "01a2f3c3-a996-717f-89f2-eb2f9a26e800", "unitPriceIqd": 150000}]', 150000, 10000, DEFAULT, 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير', '+9647701000003', '', 'delivered', NULL, NULL, NULL, NULL, NULL, '[{"at": "2027-01-08T05:26:56.188Z", "status": "pending", "byParty": "buyer", "byUserId": "01a2f3c3-a925-7135-87a5-917fdb17b621"}, {"at": "2027-01-08T05:26:56.208Z", "status": "confirmed", "byParty": "store", "byUserId": "01a2f3c3-a917-704a-a01c-32001753b7e9"}, {"at": "2027-01-08T05:26:56.223Z", "status": "shipped", "byParty": "store", "byUserId": "01a2f3c3-a917-704a-a01c-32001753b7e9"}, {"at": "2027-01-08T05:26:56.236Z", "status": "delivered", "byParty": "store", "byUserId": "01a2f3c3-a917-704a-a01c-32001753b7e9"}]', '2027-01-08 05:26:56.188+00', '2027-01-08 05:26:56.236+00');
-INSERT INTO public.orders VALUES ('01a2f3c3-a9fe-7169-8261-d0babd7c98cf', 10002, '01a2f3c3-a925-7135-87a5-917fdb17b621', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '[{"qty": 1, "photo": "/api/media/3f809a37-14e4-4e7e-9770-e4f0709e8aa5/full.webp", "title": "لوح شمسي 585 واط", "category": "panel", "saleUnit": "piece", "productId": "01a2f3c3-a996-717f-89f2-eb2f9a26e800", "unitPriceIqd": 150000}]', 150000, 10000, DEFAULT, 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير', '+9647701000003', 'اسألوا عن أحمد علي', 'pending', NULL, NULL, NULL, NULL, NULL, '[{"at": "2027-01-08T05:26:56.253Z", "status": "pending", "byParty": "buyer", "byUserId": "01a2f3c3-a925-7135-87a5-917fdb17b621"}]', '2027-01-08 05:26:56.253+00', NULL);
+INSERT INTO public.orders VALUES ('01a2f3d6-7e06-732b-b75e-192a75b9276f', 10001, '01a2f3d6-7d51-7229-a323-8bce2e314b31', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '[{"qty": 1, "photo": "/api/media/1f56ea94-4703-478c-a54e-050773911e2f/full.webp", "title": "لوح شمسي 585 واط", "category": "panel", "saleUnit": "piece", "productId": "01a2f3d6-7de0-72c7-87de-c6c079e40104", "unitPriceIqd": 150000}]', 150000, 10000, DEFAULT, 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير', '+9647701000003', '', 'delivered', NULL, NULL, NULL, NULL, NULL, '[{"at": "2027-01-08T05:47:30.182Z", "status": "pending", "byParty": "buyer", "byUserId": "01a2f3d6-7d51-7229-a323-8bce2e314b31"}, {"at": "2027-01-08T05:47:30.208Z", "status": "confirmed", "byParty": "store", "byUserId": "01a2f3d6-7d42-721c-b048-a0adfbb1d095"}, {"at": "2027-01-08T05:47:30.223Z", "status": "shipped", "byParty": "store", "byUserId": "01a2f3d6-7d42-721c-b048-a0adfbb1d095"}, {"at": "2027-01-08T05:47:30.235Z", "status": "delivered", "byParty": "store", "byUserId": "01a2f3d6-7d42-721c-b048-a0adfbb1d095"}]', '2027-01-08 05:47:30.182+00', '2027-01-08 05:47:30.235+00');
+INSERT INTO public.orders VALUES ('01a2f3d6-7e4d-71fe-8fd5-995423814351', 10002, '01a2f3d6-7d51-7229-a323-8bce2e314b31', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '[{"qty": 1, "photo": "/api/media/1f56ea94-4703-478c-a54e-050773911e2f/full.webp", "title": "لوح شمسي 585 واط", "category": "panel", "saleUnit": "piece", "productId": "01a2f3d6-7de0-72c7-87de-c6c079e40104", "unitPriceIqd": 150000}]', 150000, 10000, DEFAULT, 'basra', 'الزبير', 'محلة الكوت، قرب جامع الزبير', '+9647701000003', 'اسألوا عن أحمد علي', 'pending', NULL, NULL, NULL, NULL, NULL, '[{"at": "2027-01-08T05:47:30.253Z", "status": "pending", "byParty": "buyer", "byUserId": "01a2f3d6-7d51-7229-a323-8bce2e314b31"}]', '2027-01-08 05:47:30.253+00', NULL);
 
-INSERT INTO public.product_listings VALUES ('01a2f3c3-a996-717f-89f2-eb2f9a26e800', '01a2f3c3-a922-728e-af62-ced5c1b197c8', 150000, true, false, 0, 'panel', NULL, 585, 'Jinko', 'jinko', 256.4102564102564, 'panel:piece:jkm585n72hl4', '''4'' ''585'' ''585n72hl4'' ''72'' ''72hl4'' ''energy'' ''hl4'' ''jinko'' ''jkm585n72hl4'' ''n72hl4'' ''panel'' ''solar'' ''watt'' ''شمسي'' ''لوح'' ''واط''');
+INSERT INTO public.product_listings VALUES ('01a2f3d6-7de0-72c7-87de-c6c079e40104', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', 150000, true, false, 0, 'panel', NULL, 585, 'Jinko', 'jinko', 256.4102564102564, 'panel:piece:jkm585n72hl4', '''4'' ''585'' ''585n72hl4'' ''72'' ''72hl4'' ''energy'' ''hl4'' ''jinko'' ''jkm585n72hl4'' ''n72hl4'' ''panel'' ''solar'' ''watt'' ''شمسي'' ''لوح'' ''واط''');
 
-INSERT INTO public.products VALUES ('01a2f3c3-a996-717f-89f2-eb2f9a26e800', '01a2f3c3-a922-728e-af62-ced5c1b197c8', 150000, NULL, 98, true, 'panel', 'NH-3QSN3EMR', 'لوح شمسي 585 واط', 'Jinko', 'JKM585N-72HL4', 'piece', 585, NULL, NULL, NULL, '{/api/media/3f809a37-14e4-4e7e-9770-e4f0709e8aa5/full.webp}', '{}', '', NULL, 'nh-3qsn3emr', 'jinko', 'panel:piece:jkm585n72hl4', 585, '{}', '''4'' ''585'' ''585n72hl4'' ''72'' ''72hl4'' ''energy'' ''hl4'' ''jinko'' ''jkm585n72hl4'' ''n72hl4'' ''panel'' ''solar'' ''watt'' ''شمسي'' ''لوح'' ''واط''');
+INSERT INTO public.products VALUES ('01a2f3d6-7de0-72c7-87de-c6c079e40104', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', 150000, NULL, 98, true, 'panel', 'NH-AJ3GV2PK', 'لوح شمسي 585 واط', 'Jinko', 'JKM585N-72HL4', 'piece', 585, NULL, NULL, NULL, '{/api/media/1f56ea94-4703-478c-a54e-050773911e2f/full.webp}', '{}', '', NULL, 'nh-aj3gv2pk', 'jinko', 'panel:piece:jkm585n72hl4', 585, '{}', '''4'' ''585'' ''585n72hl4'' ''72'' ''72hl4'' ''energy'' ''hl4'' ''jinko'' ''jkm585n72hl4'' ''n72hl4'' ''panel'' ''solar'' ''watt'' ''شمسي'' ''لوح'' ''واط''');
 
-INSERT INTO public.refresh_tokens VALUES ('-rDTKzogjpnqTxaYpZTtf_WmvSMt_F2PLJoCkdSxdOc', '01a2f3c3-a91a-7112-ac7a-b037aac21132', NULL, '2027-01-08 05:26:56.025553+00');
-INSERT INTO public.refresh_tokens VALUES ('76cwuKB9gNeECNqfhOgT8RqdVoRI0VJNbFnv6sO3AMs', '01a2f3c3-a926-728b-abd7-6ba4296ddb7f', NULL, '2027-01-08 05:26:56.038201+00');
-INSERT INTO public.refresh_tokens VALUES ('_8Dge9Nz2W19Mo6p1xMOS6YlL9zaL6bU7dDU9binKEI', '01a2f3c3-a92a-707a-b5b3-3a0f7c70c411', NULL, '2027-01-08 05:26:56.041774+00');
-INSERT INTO public.refresh_tokens VALUES ('ty2FcvnhPdzHqUYpO4BCBYcB75FjnftlIxC73EBIP4E', '01a2f3c3-a92c-73e6-9459-e19607a057be', NULL, '2027-01-08 05:26:56.044678+00');
-INSERT INTO public.refresh_tokens VALUES ('IBGXpWOpMvoBcst7yKq1zWoe6ltzHYLL9wqy72BJiH8', '01a2f3c3-ab4f-7352-aab9-3631c5b07c14', '2027-01-08 05:26:57.543532+00', '2027-01-08 05:26:56.590388+00');
-INSERT INTO public.refresh_tokens VALUES ('EPEs1ndiuTGabeSG4HCXPySUwBikk6pX7xumqK60yDw', '01a2f3c3-ab4f-7352-aab9-3631c5b07c14', '2027-01-08 05:26:57.991348+00', '2027-01-08 05:26:57.543532+00');
-INSERT INTO public.refresh_tokens VALUES ('WgBlCo525uGmHCGz8gIpyOHfhpxdIWAtAMpePxWeWjE', '01a2f3c3-ab4f-7352-aab9-3631c5b07c14', '2027-01-08 05:26:58.332977+00', '2027-01-08 05:26:57.991348+00');
-INSERT INTO public.refresh_tokens VALUES ('HHyw_VxMwZRiJZ59sasiVptSKpMjbez0lfxf8xydI8Y', '01a2f3c3-ab4f-7352-aab9-3631c5b07c14', '2027-01-08 05:26:58.629209+00', '2027-01-08 05:26:58.332977+00');
-INSERT INTO public.refresh_tokens VALUES ('u4IssguDF7dmnS4ySNU566g3IzG-snH2zJGjXfPpGjs', '01a2f3c3-ab4f-7352-aab9-3631c5b07c14', NULL, '2027-01-08 05:26:58.629209+00');
+INSERT INTO public.refresh_tokens VALUES ('hd_4gxE7e1nIQwWtWsPv0OnJM49A-jFEw_LUI4RYNvQ', '01a2f3d6-7d48-72ac-83a4-a06f1f26557b', NULL, '2027-01-08 05:47:29.989414+00');
+INSERT INTO public.refresh_tokens VALUES ('f-H3EldSojUHap6amMRwIrNkO4cqM8G8W827Ty4quTA', '01a2f3d6-7d55-725c-8576-92c58cd87c2a', NULL, '2027-01-08 05:47:30.005138+00');
+INSERT INTO public.refresh_tokens VALUES ('pM6U-IqCq25zjhIzctxn4TI1Nn6UidbvXS960oFKJ0c', '01a2f3d6-7d58-735d-8935-24bb7b9528a3', NULL, '2027-01-08 05:47:30.008536+00');
+INSERT INTO public.refresh_tokens VALUES ('UXDXYyCo7CWSRBlVTkDnf5wVLAsNZhySiqwogWey9r8', '01a2f3d6-7d5b-71ca-9e67-ff6ac03babcb', NULL, '2027-01-08 05:47:30.011212+00');
+INSERT INTO public.refresh_tokens VALUES ('kZzrCDybUslG6Lswxx9AdMJ4miBAFyh07JRCsVtB5MM', '01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', '2027-01-08 05:47:31.510569+00', '2027-01-08 05:47:30.64655+00');
+INSERT INTO public.refresh_tokens VALUES ('lap9I2sdGqLNN0t_FdrS-XG4wHUMvNu-wOkXAHJ0FhE', '01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', '2027-01-08 05:47:32.062618+00', '2027-01-08 05:47:31.510569+00');
+INSERT INTO public.refresh_tokens VALUES ('MouyQjr4LP2X0WVoEEeYtL7N2sXhrB0cFwY_NqQjuYM', '01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', '2027-01-08 05:47:32.45059+00', '2027-01-08 05:47:32.062618+00');
+INSERT INTO public.refresh_tokens VALUES ('oZlvnugejeor_BfN75Sd6x5JsmMUo7zQALveBp6nExk', '01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', '2027-01-08 05:47:32.776518+00', '2027-01-08 05:47:32.45059+00');
+INSERT INTO public.refresh_tokens VALUES ('C9xfuo-9lHYCdbkKCxQPoZPdm-pZaXaQigb8wMsh19w', '01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', NULL, '2027-01-08 05:47:32.776518+00');
 
-INSERT INTO public.reports VALUES ('01a2f3c3-aaa6-7205-a9d3-8ec657ae2671', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '2027-01-08', '2027-01-08', 'xlsx', 'ar', 'ready', '2027-01-08 05:26:56.421451+00');
+INSERT INTO public.reports VALUES ('01a2f3d6-7f09-73b4-8512-a703567c4765', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '2027-01-08', '2027-01-08', 'xlsx', 'ar', 'ready', '2027-01-08 05:47:30.440745+00');
 
-INSERT INTO public.reviews VALUES ('01a2f3c3-aa09-71c3-aafc-fcaaa62c4279', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', '01a2f3c3-a996-717f-89f2-eb2f9a26e800', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a925-7135-87a5-917fdb17b621', 4, 'لوح ممتاز', NULL, NULL, NULL, '2027-01-08 05:26:56.263335+00');
+INSERT INTO public.reviews VALUES ('01a2f3d6-7e5a-7262-816a-c0b9189afb8b', '01a2f3d6-7e06-732b-b75e-192a75b9276f', '01a2f3d6-7de0-72c7-87de-c6c079e40104', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7d51-7229-a323-8bce2e314b31', 4, 'لوح ممتاز', NULL, NULL, NULL, '2027-01-08 05:47:30.264406+00');
 
 INSERT INTO public.search_words VALUES ('jinko', 'Jinko');
 INSERT INTO public.search_words VALUES ('شمسي', 'شمسي');
 INSERT INTO public.search_words VALUES ('لوح', 'لوح');
 INSERT INTO public.search_words VALUES ('واط', 'واط');
 
-INSERT INTO public.sessions VALUES ('01a2f3c3-a91a-7112-ac7a-b037aac21132', '01a2f3c3-a917-704a-a01c-32001753b7e9', NULL, '2027-01-08 05:26:56.025553+00');
-INSERT INTO public.sessions VALUES ('01a2f3c3-a926-728b-abd7-6ba4296ddb7f', '01a2f3c3-a925-7135-87a5-917fdb17b621', NULL, '2027-01-08 05:26:56.038201+00');
-INSERT INTO public.sessions VALUES ('01a2f3c3-a92a-707a-b5b3-3a0f7c70c411', '01a2f3c3-a929-700d-bd45-e15b317c3702', NULL, '2027-01-08 05:26:56.041774+00');
-INSERT INTO public.sessions VALUES ('01a2f3c3-a92c-73e6-9459-e19607a057be', '01a2f3c3-a92c-7047-8991-692c9b2dcea7', NULL, '2027-01-08 05:26:56.044678+00');
-INSERT INTO public.sessions VALUES ('01a2f3c3-ab4f-7352-aab9-3631c5b07c14', '01a2f3c3-a925-7135-87a5-917fdb17b621', NULL, '2027-01-08 05:26:56.590388+00');
+INSERT INTO public.sessions VALUES ('01a2f3d6-7d48-72ac-83a4-a06f1f26557b', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', NULL, '2027-01-08 05:47:29.989414+00');
+INSERT INTO public.sessions VALUES ('01a2f3d6-7d55-725c-8576-92c58cd87c2a', '01a2f3d6-7d51-7229-a323-8bce2e314b31', NULL, '2027-01-08 05:47:30.005138+00');
+INSERT INTO public.sessions VALUES ('01a2f3d6-7d58-735d-8935-24bb7b9528a3', '01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', NULL, '2027-01-08 05:47:30.008536+00');
+INSERT INTO public.sessions VALUES ('01a2f3d6-7d5b-71ca-9e67-ff6ac03babcb', '01a2f3d6-7d5a-7241-bb91-b99f8d567320', NULL, '2027-01-08 05:47:30.011212+00');
+INSERT INTO public.sessions VALUES ('01a2f3d6-7fd7-700d-bdae-e4b48f4d5dba', '01a2f3d6-7d51-7229-a323-8bce2e314b31', NULL, '2027-01-08 05:47:30.64655+00');
 
-INSERT INTO public.staff_members VALUES ('01a2f3c3-a92e-73b0-b96d-86fff9430ab6', '01a2f3c3-a922-728e-af62-ced5c1b197c8', '+9647701000005', '01a2f3c3-a92c-7047-8991-692c9b2dcea7', '{"chat": false, "orders": true, "reports": false, "products": false}', false, '2027-01-08 05:26:56.046755+00');
+INSERT INTO public.staff_members VALUES ('01a2f3d6-7d5d-702d-95f3-87a1ea9a1b63', '01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '+9647701000005', '01a2f3d6-7d5a-7241-bb91-b99f8d567320', '{"chat": false, "orders": true, "reports": false, "products": false}', false, '2027-01-08 05:47:30.012865+00');
 
-INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (1, '01a2f3c3-a996-717f-89f2-eb2f9a26e800', 100, 'created', NULL, '01a2f3c3-a917-704a-a01c-32001753b7e9', '2027-01-08 05:26:56.145126+00');
-INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (2, '01a2f3c3-a996-717f-89f2-eb2f9a26e800', -1, 'order_pending', '01a2f3c3-a9bd-70b2-b6f0-f485751f062e', '01a2f3c3-a925-7135-87a5-917fdb17b621', '2027-01-08 05:26:56.18414+00');
-INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (3, '01a2f3c3-a996-717f-89f2-eb2f9a26e800', -1, 'order_pending', '01a2f3c3-a9fe-7169-8261-d0babd7c98cf', '01a2f3c3-a925-7135-87a5-917fdb17b621', '2027-01-08 05:26:56.252202+00');
+INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (1, '01a2f3d6-7de0-72c7-87de-c6c079e40104', 100, 'created', NULL, '01a2f3d6-7d42-721c-b048-a0adfbb1d095', '2027-01-08 05:47:30.138977+00');
+INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (2, '01a2f3d6-7de0-72c7-87de-c6c079e40104', -1, 'order_pending', '01a2f3d6-7e06-732b-b75e-192a75b9276f', '01a2f3d6-7d51-7229-a323-8bce2e314b31', '2027-01-08 05:47:30.178222+00');
+INSERT INTO public.stock_ledger OVERRIDING SYSTEM VALUE VALUES (3, '01a2f3d6-7de0-72c7-87de-c6c079e40104', -1, 'order_pending', '01a2f3d6-7e4d-71fe-8fd5-995423814351', '01a2f3d6-7d51-7229-a323-8bce2e314b31', '2027-01-08 05:47:30.251179+00');
 
-INSERT INTO public.stores VALUES ('01a2f3c3-a922-728e-af62-ced5c1b197c8', '01a2f3c3-a917-704a-a01c-32001753b7e9', 'شمس الرافدين', NULL, 'approved', NULL, false, '{baghdad,basra,nineveh,erbil,sulaymaniyah,kirkuk,duhok,saladin,diyala,anbar,karbala,najaf,babil,wasit,qadisiyah,muthanna,dhi_qar,maysan}', 10000, '{}', '+9647701000002', NULL, NULL, '', '', 4, 1, DEFAULT, '2027-01-08 05:26:56.034247+00', '2027-01-08 05:26:56.034247+00');
+INSERT INTO public.stores VALUES ('01a2f3d6-7d4e-7364-a7b3-fbe604acbcce', '01a2f3d6-7d42-721c-b048-a0adfbb1d095', 'شمس الرافدين', NULL, 'approved', NULL, false, '{baghdad,basra,nineveh,erbil,sulaymaniyah,kirkuk,duhok,saladin,diyala,anbar,karbala,najaf,babil,wasit,qadisiyah,muthanna,dhi_qar,maysan}', 10000, '{}', '+9647701000002', NULL, NULL, '', '', 4, 1, DEFAULT, '2027-01-08 05:47:29.99851+00', '2027-01-08 05:47:29.99851+00');
 
-INSERT INTO public.users VALUES ('01a2f3c3-a917-704a-a01c-32001753b7e9', '+9647701000001', 'حيدر كاظم', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:26:56.02153+00');
-INSERT INTO public.users VALUES ('01a2f3c3-a925-7135-87a5-917fdb17b621', '+9647701000003', 'أحمد علي', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:26:56.037243+00');
-INSERT INTO public.users VALUES ('01a2f3c3-a929-700d-bd45-e15b317c3702', '+9647701000004', 'مريم جاسم', 'basra', 'admin', 'ar', true, true, false, false, '2027-01-08 05:26:56.040908+00');
-INSERT INTO public.users VALUES ('01a2f3c3-a92c-7047-8991-692c9b2dcea7', '+9647701000005', 'زينب حسن', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:26:56.043997+00');
+INSERT INTO public.users VALUES ('01a2f3d6-7d42-721c-b048-a0adfbb1d095', '+9647701000001', 'حيدر كاظم', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:47:29.984853+00');
+INSERT INTO public.users VALUES ('01a2f3d6-7d51-7229-a323-8bce2e314b31', '+9647701000003', 'أحمد علي', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:47:30.001479+00');
+INSERT INTO public.users VALUES ('01a2f3d6-7d57-72f4-9b0d-8a6a85216cff', '+9647701000004', 'مريم جاسم', 'basra', 'admin', 'ar', true, true, false, false, '2027-01-08 05:47:30.007643+00');
+INSERT INTO public.users VALUES ('01a2f3d6-7d5a-7241-bb91-b99f8d567320', '+9647701000005', 'زينب حسن', 'basra', 'buyer', 'ar', true, true, false, false, '2027-01-08 05:47:30.010526+00');
 
-INSERT INTO public.worker_heartbeats VALUES ('pool-19f115771b474b9730', '2027-01-08 05:26:56.011035+00');
+INSERT INTO public.worker_heartbeats VALUES ('pool-695df32993ff42401c', '2027-01-08 05:47:32.971308+00');
 
 SELECT pg_catalog.setval('public.courses_position_seq', 4, true);
 
