@@ -58,7 +58,12 @@ describe.each(versions)('the data of release %s', async (version) => {
   );
 
   test('takes a new order with the next number and a consistent ledger', async () => {
-    const { order } = await server.createOrder();
+    // The fixture's users hold the factories' first phone numbers.
+    const user = await server.createUser({ phone: '+9647800000001' });
+    const { order } = await server.createOrder({
+      buyer: user,
+      store: await server.createStore({ owner: user }),
+    });
     expect(order.number).toBe(sessions.buyer.responses['/orders'].items[0].number + 1);
     expect(await listLedgerViolations(server.database)).toEqual([]);
   });
