@@ -2,10 +2,10 @@ import { toJsonb } from '@nahar/server/platform/database/expressions';
 import type { Tables } from '@nahar/server/platform/database/tables';
 import type { OrderRow } from '@nahar/server/orders/tables';
 import type { User } from '@nahar/shared/accounts/types';
-import { getEffectivePrice } from '@nahar/shared/catalogue/price';
 import type { Product } from '@nahar/shared/catalogue/types';
 import { addDays, getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
 import { DISTRICTS } from '@nahar/shared/geography/districts';
+import { toOrderItem } from '@nahar/shared/orders/calculate-quote';
 import { isOrderOpen, type OrderStatus } from '@nahar/shared/orders/status';
 import type { OrderItem } from '@nahar/shared/orders/types';
 import { getDeliveryTerms } from '@nahar/shared/stores/delivery';
@@ -77,16 +77,7 @@ function generateQuantity(random: Random, product: Product): number {
 }
 
 function generateItem(random: Random, product: Product): OrderItem {
-  const { id, title, category, saleUnit, photos } = product;
-  return {
-    productId: id,
-    title,
-    category,
-    saleUnit,
-    photo: photos[0] ?? null,
-    unitPriceIqd: getEffectivePrice(product),
-    qty: generateQuantity(random, product),
-  };
+  return toOrderItem(product, generateQuantity(random, product));
 }
 
 function createHistory({ store, buyer, status, placedAt }: OrderPlan): OrderRow['history'] {

@@ -6,14 +6,13 @@ import type { StoreDeliverySettings, StoreSummary } from '../stores/types';
 import type { RequestedItem } from './schemas';
 import type { OrderItem, Quote, QuoteGroup, QuoteLine } from './types';
 
+type LineProduct = Pick<
+  Product,
+  'id' | 'title' | 'category' | 'saleUnit' | 'photos' | 'priceIqd' | 'offerPriceIqd' | 'stock'
+>;
+
 /** A listed product, with its store and the store's delivery settings. */
-export interface OrderableProduct
-  extends
-    StoreDeliverySettings,
-    Pick<
-      Product,
-      'id' | 'title' | 'category' | 'saleUnit' | 'photos' | 'priceIqd' | 'offerPriceIqd' | 'stock'
-    > {
+export interface OrderableProduct extends LineProduct, StoreDeliverySettings {
   store: StoreSummary;
 }
 
@@ -27,8 +26,8 @@ function sumQuantitiesByProduct(items: RequestedItem[]): Map<string, number> {
   return quantities;
 }
 
-function toQuoteLine(product: OrderableProduct, qty: number): QuoteLine {
-  const { id, title, category, saleUnit, photos, priceIqd, stock } = product;
+export function toOrderItem(product: LineProduct, qty: number): OrderItem {
+  const { id, title, category, saleUnit, photos } = product;
   return {
     productId: id,
     title,
@@ -37,9 +36,11 @@ function toQuoteLine(product: OrderableProduct, qty: number): QuoteLine {
     photo: photos[0] ?? null,
     unitPriceIqd: getEffectivePrice(product),
     qty,
-    priceIqd,
-    stock,
   };
+}
+
+function toQuoteLine(product: LineProduct, qty: number): QuoteLine {
+  return { ...toOrderItem(product, qty), priceIqd: product.priceIqd, stock: product.stock };
 }
 
 /** Prices the items, with one group and one delivery fee per store. Repeated products become one line. */
