@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { API_TYPE_PARSERS, createPool } from './pool';
+import { camelCaseResultsPlugin, SnakeCaseDialect } from './snake-case';
 import type { Database, Tables } from './tables';
 
 /** Bounds the memory that prepared statements take in each PostgreSQL backend. */
@@ -37,7 +38,7 @@ function createPreparingPool(pool: pg.Pool): PostgresPool {
 export function createDatabase(config: pg.PoolConfig, onError: (error: Error) => void): Database {
   const pool = createPool({ ...config, types: API_TYPE_PARSERS }, onError);
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: createPreparingPool(pool) }),
+    plugins: [camelCaseResultsPlugin],
   });
 }
