@@ -1,11 +1,16 @@
-import type { ListedProduct, ProductDetail } from '@nahar/shared/catalogue/types';
+import type { ListedProduct, ProductCard } from '@nahar/shared/catalogue/types';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { sql, type RawBuilder } from 'kysely';
 import { createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { buildListingSource, STORES_JOIN } from './listing-source';
-import { buildCardJson, buildDeliversTo, buildDeliveryFee, buildListedProductJson } from './product-json';
-import { serializeWithJson } from './serialize-with-json';
+import {
+  buildCardJson,
+  buildDeliversTo,
+  buildDeliveryFee,
+  buildDetailJson,
+  buildListedProductJson,
+} from './product-json';
 
 const SAME_MODEL_COUNT = 12;
 
@@ -13,11 +18,9 @@ const ALL_LISTINGS = buildListingSource({});
 const ALL_LISTINGS_WITH_STORES = buildListingSource({}, STORES_JOIN);
 
 /** Selects the ranked cards of other stores' offers for the item of the outer query's `viewed` listing. */
-function buildSameModelQuery(governorate: Governorate | undefined): RawBuilder<unknown> {
-  return sql`
-    select json_agg(
-      ${buildCardJson(governorate)} order by offers.orderable desc, offers.delivered_price, offers.id
-    )
+function buildSameModelCards(governorate: Governorate | undefined): RawBuilder<ProductCard[]> {
+  return sql`array(
+    select ${buildCardJson(governorate)}
     from (
       select
         listings.id,
@@ -30,7 +33,8 @@ function buildSameModelQuery(governorate: Governorate | undefined): RawBuilder<u
     ) as offers
     join products on products.id = offers.id
     join stores on stores.id = products.store_id
-  `;
+    order by offers.orderable desc, offers.delivered_price, offers.id
+  )`;
 }
 
 /** Returns a `ProductDetail` as JSON text. */
@@ -39,10 +43,8 @@ export async function getProductDetailJson(
   productId: string,
   governorate: Governorate | undefined,
 ): Promise<string> {
-  const { rows } = await sql<{ product: ListedProduct; sameModelJson: string }>`
-    select
-      ${buildListedProductJson(governorate)} as product,
-      coalesce((${buildSameModelQuery(governorate)})::text, '[]') as same_model_json
+  const { rows } = await sql<{ detailJson: string }>`
+    select ${buildDetailJson(governorate, buildSameModelCards(governorate))}::text as detail_json
     from (
       select listings.id, listings.store_id, listings.item_key from ${ALL_LISTINGS} and listings.id = ${productId}
     ) as viewed
@@ -51,7 +53,7 @@ export async function getProductDetailJson(
   `.execute(database);
   const [row] = rows;
   if (!row) throw createNotFoundError('Product');
-  return serializeWithJson<ProductDetail, 'sameModel'>(row.product, 'sameModel', row.sameModelJson);
+  return row.detailJson;
 }
 
 /** Returns the listed products among `productIds`, in that order. */

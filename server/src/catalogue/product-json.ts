@@ -1,5 +1,5 @@
 // SQL expressions for queries that join `products` and `stores`.
-import type { ListedProduct, ProductCard } from '@nahar/shared/catalogue/types';
+import type { ListedProduct, ProductCard, ProductDetail } from '@nahar/shared/catalogue/types';
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { sql, type RawBuilder } from 'kysely';
 import { buildJsonObject } from '../platform/database/expressions';
@@ -36,9 +36,20 @@ export function buildCardJson(governorate: Governorate | undefined): RawBuilder<
   `);
 }
 
-export function buildListedProductJson(governorate: Governorate | undefined): RawBuilder<ListedProduct> {
-  return buildJsonObject(sql`
+function buildListedProductFields(governorate: Governorate | undefined): RawBuilder<unknown> {
+  return sql`
     ${COMMON_FIELDS}, ${buildDeliveryJson(governorate)} as delivery, products.specs, products.description,
     products.warranty_months as "warrantyMonths", products.photos, products.active
-  `);
+  `;
+}
+
+export function buildListedProductJson(governorate: Governorate | undefined): RawBuilder<ListedProduct> {
+  return buildJsonObject(buildListedProductFields(governorate));
+}
+
+export function buildDetailJson(
+  governorate: Governorate | undefined,
+  sameModelCards: RawBuilder<ProductCard[]>,
+): RawBuilder<ProductDetail> {
+  return buildJsonObject(sql`${buildListedProductFields(governorate)}, ${sameModelCards} as "sameModel"`);
 }
