@@ -8,7 +8,10 @@ import { allowAnyone, defineRoute } from '../platform/http/route';
 import { getProductDetailJson, listProductsByIds } from './get-products';
 import { listOffers } from './list-offers';
 import { getProductPageJson } from './list-products';
+import { getCachedListing } from './listing-cache';
 import { suggestSearches } from './search/suggest-searches';
+
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 export const listingRoutes = [
   defineRoute({
@@ -18,8 +21,8 @@ export const listingRoutes = [
     access: allowAnyone,
     query: productsQuerySchema,
     handle(context, { query, reply }) {
-      reply.type('application/json');
-      return getProductPageJson(context, query);
+      reply.type(JSON_CONTENT_TYPE);
+      return getCachedListing(context, JSON.stringify(query), () => getProductPageJson(context, query));
     },
   }),
   defineRoute({
@@ -55,7 +58,7 @@ export const listingRoutes = [
     access: allowAnyone,
     query: deliveryQuerySchema,
     handle(context, { params, query, reply }) {
-      reply.type('application/json');
+      reply.type(JSON_CONTENT_TYPE);
       return getProductDetailJson(context, params.id, query.governorate);
     },
   }),
