@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { TEST_ADDRESS } from '../server/test/support/factories';
@@ -83,6 +84,14 @@ test('an address is deleted after confirmation', async () => {
   await clickButton(page.getByRole('dialog'), 'Delete');
 
   await waitForText(page, 'No saved addresses');
+});
+
+test("a missing address's form leads to the address list", async () => {
+  const page = await openProfile(await server.createUser(), `/profile/address/${randomUUID()}`);
+
+  await clickButton(page, 'My addresses');
+
+  await page.waitForURL('/profile/addresses');
 });
 
 test('the language and the theme survive a reload', async () => {

@@ -5,7 +5,7 @@ import {
   useListAddressesQuery,
   useUpdateAddressMutation,
 } from '../../api/accountApi';
-import { AsyncContent, ErrorState, Screen, showToast } from '../../components';
+import { AsyncContent, EmptyState, Screen, showToast } from '../../components';
 import { useSubmitErrorHandler } from '../../components/forms';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useCommonText } from '../../i18n';
@@ -31,7 +31,13 @@ export function EditAddressScreen({ navigation, route }: ScreenProps<'EditAddres
     return (
       <Screen title={title}>
         <AsyncContent query={query}>
-          {() => <ErrorState error={{ code: 'not_found' }} onRetry={query.refetch} />}
+          {() => (
+            <EmptyState
+              icon="map-marker-outline"
+              title={t('addresses.missing')}
+              action={{ label: t('addresses.title'), onPress: () => navigation.popTo('Addresses') }}
+            />
+          )}
         </AsyncContent>
       </Screen>
     );

@@ -1,7 +1,7 @@
 import type { Address } from '@nahar/shared/accounts/types';
 import { useState } from 'react';
 import { useDeleteAddressMutation } from '../../../api/accountApi';
-import { Card, ConfirmDialog, IconButton, IconDisc, Row, Stack, Text } from '../../../components';
+import { Card, ConfirmDialog, Icon, IconButton, Row, Text } from '../../../components';
 import { useCommonText, useFormat } from '../../../i18n';
 import { useProfileText } from '../../../i18n/profile';
 
@@ -18,17 +18,12 @@ export function AddressCard({ address, onEdit }: { address: Address; onEdit: () 
   }
 
   return (
-    <Card>
-      <Row gap="md" align="start">
-        <IconDisc name="map-marker" />
-        <Stack flex gap="none">
-          <Text variant="subheading">
-            {format.governorate(address.governorate)} · {address.city}
-          </Text>
-          <Text userText variant="small" tone="secondary">
-            {address.details}
-          </Text>
-        </Stack>
+    <Card gap="none">
+      <Row>
+        <Icon name="map-marker" tone="accent" />
+        <Text flex variant="subheading">
+          {format.governorate(address.governorate)} · {address.city}
+        </Text>
         <Row gap="none">
           <IconButton variant="plain" icon="pencil-outline" label={t('addresses.edit')} onPress={onEdit} />
           <IconButton
@@ -41,17 +36,23 @@ export function AddressCard({ address, onEdit }: { address: Address; onEdit: () 
           />
         </Row>
       </Row>
+      <Text userText variant="small" tone="secondary">
+        {address.details}
+      </Text>
       <ConfirmDialog
         destructive
         visible={isConfirming}
         title={t('addresses.deleteTitle')}
-        message={address.details}
         confirmLabel={common('delete')}
         loading={isLoading}
         error={error}
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <Text userText tone="secondary">
+          {address.details}
+        </Text>
+      </ConfirmDialog>
     </Card>
   );
 }

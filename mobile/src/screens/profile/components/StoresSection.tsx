@@ -22,9 +22,10 @@ function MembershipRow({ membership: { store, role } }: { membership: StoreMembe
     <ListRow
       leading={<StoreAvatar store={store} />}
       title={store.name}
-      subtitle={t(role === 'owner' ? 'stores.roles.owner' : 'stores.roles.staff')}
-      trailing={
-        status === 'approved' ? undefined : (
+      subtitle={
+        status === 'approved' ? (
+          t(role === 'owner' ? 'stores.roles.owner' : 'stores.roles.staff')
+        ) : (
           <Badge tone={STATUS_TONES[status]} label={t(`stores.statuses.${status}`)} />
         )
       }
