@@ -13,11 +13,14 @@ export const usePlannerText = defineTranslations('planner', {
       dayHours: 'Day hours',
       nightAmps: 'Night load',
       nightHours: 'Night hours',
-      watts: 'Power of one',
+      watts: 'Power per appliance',
     },
     units: { hours: 'hours' },
     incomplete: 'Complete the fields above to see your system.',
-    noLoad: 'Enter a load and its hours to see your system.',
+    noLoad: {
+      amperes: 'Enter a load and its hours to see your system.',
+      appliances: 'Add an appliance and its hours to see your system.',
+    },
     appliances: {
       add: 'Add an appliance',
       empty: 'Add what you want to run when the grid is off.',
@@ -113,7 +116,10 @@ export const usePlannerText = defineTranslations('planner', {
     },
     units: { hours: 'ساعة' },
     incomplete: 'أكمل الحقول في الأعلى لترى منظومتك.',
-    noLoad: 'أدخل حملاً وساعات تشغيله لترى منظومتك.',
+    noLoad: {
+      amperes: 'أدخل حملاً وساعات تشغيله لترى منظومتك.',
+      appliances: 'أضف جهازاً وحدّد ساعات تشغيله لترى منظومتك.',
+    },
     appliances: {
       add: 'أضف جهازاً',
       empty: 'أضف ما تريد تشغيله حين تنقطع الوطنية.',

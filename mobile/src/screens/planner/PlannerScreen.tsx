@@ -68,7 +68,7 @@ export function PlannerScreen() {
               <WinterBanner plan={plan} />
             </>
           ) : (
-            <Banner message={t(demand ? 'noLoad' : 'incomplete')} />
+            <Banner message={t(demand ? `noLoad.${input.mode}` : 'incomplete')} />
           )}
         </Stack>
         {plan && <KitSection query={kitsQuery} governorate={governorate} />}

@@ -6,12 +6,13 @@ import {
   type Appliance,
   type ApplianceKind,
 } from '@nahar/shared/planner/appliances';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import {
   Card,
   Chip,
   ChipRow,
   CollapsibleSection,
+  Divider,
   Icon,
   Pressable,
   QuantityStepper,
@@ -24,6 +25,9 @@ import { usePlannerText } from '../../../i18n/planner';
 import { createStyles } from '../../../theme';
 import { usePlannerInput } from '../hooks/usePlannerInput';
 import { ApplianceDialog } from './ApplianceDialog';
+
+/** With less width for the name and summary, the stepper wraps onto its own line. */
+const MIN_DETAILS_WIDTH = 150;
 
 const APPLIANCE_ICONS: Record<ApplianceKind, IconName> = {
   inverterAirConditioner: 'air-conditioner',
@@ -58,7 +62,7 @@ function ApplianceRow({ appliance, onChange, onEdit }: ApplianceRowProps) {
   const { kind, qty, watts, dayHours, nightHours } = appliance;
   const name = t(`appliances.names.${kind}`);
   return (
-    <Row>
+    <Row wrap justify="end">
       <Pressable label={t('appliances.edit', { name })} onPress={onEdit} style={styles.details}>
         <Row>
           <Icon name={APPLIANCE_ICONS[kind]} tone="info" />
@@ -117,14 +121,16 @@ export function ApplianceList() {
         </ChipRow>
       </CollapsibleSection>
       {appliances.length > 0 && (
-        <Card>
+        <Card gap="sm">
           {appliances.map((appliance, index) => (
-            <ApplianceRow
-              key={index}
-              appliance={appliance}
-              onChange={(changed) => replaceAppliance(index, changed)}
-              onEdit={() => setEditedIndex(index)}
-            />
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <ApplianceRow
+                appliance={appliance}
+                onChange={(changed) => replaceAppliance(index, changed)}
+                onEdit={() => setEditedIndex(index)}
+              />
+            </Fragment>
           ))}
         </Card>
       )}
@@ -141,5 +147,10 @@ export function ApplianceList() {
 }
 
 const useStyles = createStyles(({ sizes }) => ({
-  details: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  details: {
+    flexGrow: 1,
+    flexBasis: MIN_DETAILS_WIDTH,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
 }));

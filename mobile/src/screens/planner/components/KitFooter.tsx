@@ -14,13 +14,15 @@ export function KitFooter({ kit }: { kit: Kit }) {
   return (
     <Layout gap={isWide ? 'lg' : 'xs'}>
       <Row flex={isWide}>
-        <Text flex variant="label" tone="secondary" numberOfLines={1}>
-          {title}
-        </Text>
+        <Stack flex gap="none">
+          <Text variant="label" tone="secondary" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {t('installationExcluded')}
+          </Text>
+        </Stack>
         <Price amountIqd={kit.totalIqd} />
-        <Text variant="caption" tone="muted">
-          {t('beforeFitting')}
-        </Text>
       </Row>
       <Stack flex={isWide}>
         <AddKitButton kit={kit} label={t('addToCart')} />
