@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createCourse, createLesson } from '../server/test/courses/course-factories';
 import { useBrowser } from './support/use-browser';
@@ -48,6 +49,27 @@ test('an admin writes a course with an uploaded picture and publishes it', async
       },
     ],
   });
+});
+
+test('closing the course dialog keeps the typed text', async () => {
+  const page = await openEditor('');
+  const titleInput = page.getByRole('textbox', { name: 'Title' });
+  await page.getByRole('button', { name: 'New course' }).click();
+  await titleInput.fill('Farm pumps');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'New course' }).click();
+
+  expect(await titleInput.inputValue()).toBe('Farm pumps');
+});
+
+test("a missing lesson's editor leads to its course", async () => {
+  const course = await createCourse(admin);
+  const page = await openEditor(`/${course.id}/${randomUUID()}`);
+
+  await page.getByRole('button', { name: 'Course lessons' }).click();
+
+  await page.waitForURL(`/admin/courses/${course.id}`);
 });
 
 test('an admin moves a lesson up', async () => {

@@ -10,6 +10,8 @@ export const useCourseEditorText = defineTranslations('courseEditor', {
     newLesson: 'New lesson',
     editLesson: 'Edit the lesson',
     noLessons: 'No lessons yet',
+    lessonMissing: 'This lesson is no longer in the course',
+    courseLessons: 'Course lessons',
     statuses: { draft: 'Draft', published: 'Published' },
     fields: {
       title: 'Title',
@@ -51,6 +53,8 @@ export const useCourseEditorText = defineTranslations('courseEditor', {
     newLesson: 'درس جديد',
     editLesson: 'تعديل الدرس',
     noLessons: 'لا توجد دروس بعد',
+    lessonMissing: 'هذا الدرس لم يعد في الدورة',
+    courseLessons: 'دروس الدورة',
     statuses: { draft: 'مسودة', published: 'منشور' },
     fields: {
       title: 'العنوان',

@@ -53,7 +53,7 @@ function CourseDetailsCard({ course }: { course: Course }) {
         requiresNetwork
         onPress={() => setIsEditing(true)}
       />
-      {isEditing && <CourseDialog course={course} onClose={() => setIsEditing(false)} />}
+      <CourseDialog visible={isEditing} course={course} onClose={() => setIsEditing(false)} />
     </Card>
   );
 }

@@ -42,7 +42,11 @@ export function CoursesScreen({ navigation }: AdminScreenProps<'AdminCourses'>) 
           )
         }
       </AsyncContent>
-      {isAdding && <CourseDialog onSaved={({ id }) => openCourse(id)} onClose={() => setIsAdding(false)} />}
+      <CourseDialog
+        visible={isAdding}
+        onSaved={({ id }) => openCourse(id)}
+        onClose={() => setIsAdding(false)}
+      />
     </AdminSectionScreen>
   );
 }

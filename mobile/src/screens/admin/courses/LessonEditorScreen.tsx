@@ -1,7 +1,7 @@
 import type { Course } from '@nahar/shared/courses/types';
 import { useState } from 'react';
 import { useGetEditableCourseQuery } from '../../../api/courseEditorApi';
-import { AsyncContent, ErrorState, Screen, SkeletonList } from '../../../components';
+import { AsyncContent, EmptyState, Screen, SkeletonList } from '../../../components';
 import { useCourseEditorText } from '../../../i18n/courseEditor';
 import type { AdminScreenProps } from '../navigation';
 import { LessonForm } from './components/LessonForm';
@@ -9,7 +9,7 @@ import { LessonForm } from './components/LessonForm';
 /** The `lessonId` parameter that adds a lesson. */
 export const NEW_LESSON_ID = 'new';
 
-export function LessonEditorScreen({ route }: AdminScreenProps<'AdminLesson'>) {
+export function LessonEditorScreen({ route, navigation }: AdminScreenProps<'AdminLesson'>) {
   const { courseId, lessonId } = route.params;
   const t = useCourseEditorText();
   const query = useGetEditableCourseQuery(courseId);
@@ -20,13 +20,17 @@ export function LessonEditorScreen({ route }: AdminScreenProps<'AdminLesson'>) {
 
   if (course && (lesson || lessonId === NEW_LESSON_ID))
     return <LessonForm key={lessonId} course={course} lesson={lesson} />;
+
+  const missingState = (
+    <EmptyState
+      icon="note-edit-outline"
+      title={t('lessonMissing')}
+      action={{ label: t('courseLessons'), onPress: () => navigation.popTo('AdminCourse', { courseId }) }}
+    />
+  );
   return (
     <Screen title={t('editLesson')}>
-      <AsyncContent query={query}>
-        {() =>
-          course ? <ErrorState error={{ code: 'not_found' }} onRetry={query.refetch} /> : <SkeletonList />
-        }
-      </AsyncContent>
+      <AsyncContent query={query}>{() => (course ? missingState : <SkeletonList />)}</AsyncContent>
     </Screen>
   );
 }

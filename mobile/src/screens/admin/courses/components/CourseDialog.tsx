@@ -17,13 +17,15 @@ import { StatusField } from './publicationStatus';
 const NEW_COURSE: CourseInput = { title: '', description: '', topic: 'basics', status: 'draft' };
 
 interface CourseDialogProps {
+  visible: boolean;
   /** Without it, the dialog adds a course. */
   course?: Course;
   onSaved?: (course: Course) => void;
   onClose: () => void;
 }
 
-export function CourseDialog({ course, onSaved, onClose }: CourseDialogProps) {
+/** The form's state lives outside the dialog, so closing it keeps what was typed. */
+export function CourseDialog({ visible, course, onSaved, onClose }: CourseDialogProps) {
   const t = useCourseEditorText();
   const coursesText = useCoursesText();
   const common = useCommonText();
@@ -36,17 +38,19 @@ export function CourseDialog({ course, onSaved, onClose }: CourseDialogProps) {
     const { data, error } = await saveCourse({ courseId: course?.id, data: courseSchema.cast(values) });
     if (error) return handleSubmitError(error, helpers);
     onClose();
+    if (!course) helpers.resetForm();
     onSaved?.(data);
   }
 
   return (
     <Formik
+      enableReinitialize
       initialValues={{ title, description, topic, status }}
       validationSchema={courseSchema}
       onSubmit={submitCourse}
     >
       <Dialog
-        visible
+        visible={visible}
         title={t(course ? 'editCourse' : 'newCourse')}
         footer={<FormSubmitButton label={common('save')} />}
         onClose={onClose}

@@ -51,7 +51,6 @@ export function LessonBodyEditor({ editor }: { editor: MarkdownEditor }) {
     <>
       <SegmentedControl
         label={t('views.label')}
-        hideLabel
         options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
         value={view}
         onChange={setView}
