@@ -136,7 +136,7 @@ export const useAdminText = defineTranslations('admin', {
       AdminOrders: { label: 'طلبات متأخرة', hint: 'طال انتظارها' },
       AdminStores: { label: 'متاجر معتمدة', hint: 'تظهر للمشترين' },
       AdminProducts: { label: 'منتجات مخفية', hint: 'بقرار من الإدارة' },
-      AdminBuyers: { label: 'مشترون محظورون', hint: 'لا يمكنهم الطلب' },
+      AdminBuyers: { label: 'المحظورون', hint: 'مشترون لا يمكنهم الطلب' },
     },
     labels: { store: 'المتجر', buyer: 'المشتري', status: 'الحالة', action: 'الإجراء' },
     support: { buyers: 'من المشترين', stores: 'من المتاجر' },

@@ -4,6 +4,7 @@ export const useAuditLogText = defineTranslations('auditLog', {
   en: {
     recent: 'Latest decisions',
     empty: { title: 'Nothing is logged yet', message: 'Admin decisions and staff changes appear here.' },
+    noMatch: { title: 'No entry matches', message: 'Remove the filters to see the whole log.' },
     columns: { action: 'Action', subject: 'About', actor: 'By', time: 'When' },
     groups: { stores: 'Stores', moderation: 'Moderation', staff: 'Staff', content: 'Content' },
     deletedAccount: 'Deleted account',
@@ -47,6 +48,7 @@ export const useAuditLogText = defineTranslations('auditLog', {
   ar: {
     recent: 'آخر القرارات',
     empty: { title: 'السجل فارغ', message: 'تظهر هنا قرارات الإدارة وتغييرات الموظفين.' },
+    noMatch: { title: 'لا توجد إجراءات مطابقة', message: 'أزل التصفية لترى السجل كاملاً.' },
     columns: { action: 'الإجراء', subject: 'بخصوص', actor: 'بواسطة', time: 'الوقت' },
     groups: { stores: 'المتاجر', moderation: 'الرقابة', staff: 'الموظفون', content: 'المحتوى' },
     deletedAccount: 'حساب محذوف',

@@ -13,9 +13,9 @@ export function OrderCounts({ buyer }: { buyer: AdminBuyer }) {
   const t = useAdminText();
   const format = useFormat();
   return (
-    <Row gap="xs" align="start">
+    <Row wrap align="start">
       {ORDER_COUNT_KEYS.map((key) => (
-        <Stack key={key} flex gap="none" align="center">
+        <Stack key={key} gap="none" align="center" style={{ flexGrow: 1 }}>
           <Text variant="subheading">{format.number(buyer.orderCounts[key])}</Text>
           <Text variant="caption" tone="muted" align="center">
             {t(`buyers.orderCounts.${key}`)}

@@ -22,6 +22,7 @@ export function AuditLogScreen({ route, navigation }: AdminScreenProps<'AdminLog
     { group: selectedGroup, storeId },
     { refetchOnMountOrArgChange: true },
   );
+  const emptyKey = selectedGroup || storeId ? 'noMatch' : 'empty';
 
   const filters = (
     <ChipRow>
@@ -46,7 +47,7 @@ export function AuditLogScreen({ route, navigation }: AdminScreenProps<'AdminLog
       columns={columns}
       renderCard={(entry) => <AuditEntryCard entry={entry} />}
       filters={filters}
-      empty={<EmptyState icon="history" title={t('empty.title')} message={t('empty.message')} />}
+      empty={<EmptyState icon="history" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />}
     />
   );
 }

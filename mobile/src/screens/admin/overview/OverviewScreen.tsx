@@ -11,7 +11,8 @@ import { useAdminSections } from '../hooks/useAdminSections';
 import { RecentAuditEntries } from '../log/RecentAuditEntries';
 import { useAdminNavigation } from '../navigation';
 
-const MIN_METRIC_WIDTH = 130;
+/** Fits the longest word of a label beside the icon. */
+const MIN_METRIC_WIDTH = 158;
 
 function Metrics({ overview }: { overview: AdminOverview }) {
   const t = useAdminText();
