@@ -20,13 +20,13 @@ export function ApplicationStatus({ store, status }: { store: Store; status: key
   );
   return (
     <Screen title={t('title')} subtitle={store.name} footer={dashboardButton}>
-      <ApplicationSteps completedCount={status === 'pending' ? 1 : 2} />
+      {status !== 'suspended' && <ApplicationSteps completedCount={status === 'pending' ? 1 : 2} />}
       <Banner
         tone={STATUS_TONES[status]}
         title={t(`statuses.${status}.title`)}
         message={t(`statuses.${status}.message`)}
       />
-      <FirstStepsCard storeId={store.id} />
+      {status !== 'suspended' && <FirstStepsCard storeId={store.id} />}
       {status === 'pending' && <WithdrawButton store={store} />}
     </Screen>
   );
