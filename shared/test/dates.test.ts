@@ -27,6 +27,10 @@ test.each([
   expect(formatDateTime('2027-01-06T13:12:00Z', language, NOW)).toBe(expected);
 });
 
+test('a comma separates the year from the time in Arabic', () => {
+  expect(formatDateTime('2026-07-08T06:36:00Z', 'ar', NOW)).toBe('8 تموز 2026، 9:36 ص');
+});
+
 test.each([
   [2, 'قبل دقيقتين'],
   [3, 'قبل 3 دقائق'],

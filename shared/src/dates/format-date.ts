@@ -87,8 +87,11 @@ export function formatRelativeDay(instant: MomentInput, language: Language, now?
 
 /** `أمس 4:12 م` or `Yesterday, 4:12 PM` */
 export function formatDateTime(instant: MomentInput, language: Language, now?: MomentInput): string {
-  const separator = language === 'ar' ? ' ' : ', ';
-  return formatRelativeDay(instant, language, now) + separator + formatTime(instant, language);
+  const day = formatRelativeDay(instant, language, now);
+  const time = formatTime(instant, language);
+  if (language === 'en') return `${day}, ${time}`;
+  const endsWithYear = /\d$/.test(day);
+  return endsWithYear ? `${day}، ${time}` : `${day} ${time}`;
 }
 
 /** `قبل 3 دقائق`. An instant ahead of a slow device clock reads as just now. */

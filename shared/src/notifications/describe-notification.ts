@@ -35,7 +35,7 @@ function createArabicTexts({ store, order, total, product }: TemplateValues): Te
     staff_invited: ['دعوة للعمل في متجر', `وصلتك دعوة للانضمام إلى موظفي ${store}.`],
     staff_removed: ['انتهى عملك في متجر', `لم تعد من موظفي ${store}.`],
     product_hidden: ['أخفت الإدارة أحد منتجاتك', `لا يظهر المنتج «${product}» للمشترين.`],
-    review_received: ['تقييم جديد', `قيّم أحد المشترين ${product}.`],
+    review_received: ['تقييم جديد', `وصلك تقييم للمنتج «${product}».`],
     review_replied: ['ردّ المتجر على تقييمك', `وصلك ردّ من ${store} على تقييمك لمنتج ${product}.`],
     application_received: ['طلب انضمام جديد', `طلب من «${store}» ينتظر قرار الإدارة.`],
   };
