@@ -95,3 +95,14 @@ test('a rejected save keeps the typed text', async () => {
   await expect.poll(() => input.getAttribute('aria-invalid')).toBe('true');
   expect(await input.inputValue()).toBe(markdown);
 });
+
+test('leaving an edited lesson through the sidebar asks first', async () => {
+  const lesson = await createLesson(admin, await createCourse(admin));
+  const page = await openEditor(`/${lesson.courseId}/${lesson.id}`);
+  await page.getByLabel('Lesson text').fill('## Well depth');
+
+  await page.getByText('Buyers', { exact: true }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await page.waitForURL('/admin/buyers');
+});

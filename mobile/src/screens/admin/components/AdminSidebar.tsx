@@ -5,8 +5,7 @@ import { useAdminSections } from '../hooks/useAdminSections';
 
 export function AdminSidebar({ routeName }: { routeName: string | undefined }) {
   const t = useAdminText();
-  const isCourseEditor = routeName === 'AdminCourse' || routeName === 'AdminLesson';
-  const sections = useAdminSections(isCourseEditor ? 'AdminCourses' : routeName);
+  const sections = useAdminSections(routeName);
   const marketLink: NavigationItem = {
     key: 'Home',
     label: t('backToMarket'),

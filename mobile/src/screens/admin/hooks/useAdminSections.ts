@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useGetAdminOverviewQuery } from '../../../api/adminApi';
 import { useGetSupportCountsQuery } from '../../../api/chatCountsApi';
 import type { NavigationItem } from '../../../components';
@@ -18,8 +19,14 @@ const SECTIONS = [
   { route: 'AdminLog', icon: 'history' },
 ] as const;
 
+function openSection(route: string, currentRoute: string | undefined): void {
+  // `popTo` removes the lesson editor, so its discard guard runs. `navigate` could cover it without asking.
+  if (currentRoute === 'AdminLesson') navigationRef.dispatch(StackActions.popTo(route));
+  else navigationRef.navigate(route, undefined, { pop: true });
+}
+
 /** The console's sections, for the sidebar and for the menu that the overview shows on a phone. */
-export function useAdminSections(activeRoute: string | undefined): NavigationItem[] {
+export function useAdminSections(currentRoute: string | undefined): NavigationItem[] {
   const t = useAdminText();
   const { data: overview } = useGetAdminOverviewQuery();
   const { data: supportCounts } = useGetSupportCountsQuery();
@@ -28,12 +35,14 @@ export function useAdminSections(activeRoute: string | undefined): NavigationIte
     AdminSupport: supportCounts && supportCounts.buyers + supportCounts.stores,
     AdminOrders: overview?.overdueOrderCount,
   };
+  const isCourseEditor = currentRoute === 'AdminCourse' || currentRoute === 'AdminLesson';
+  const activeRoute = isCourseEditor ? 'AdminCourses' : currentRoute;
   return SECTIONS.map(({ route, icon }) => ({
     key: route,
     icon,
     label: t(`sections.${route}`),
     count: badgeCounts[route],
     active: route === activeRoute,
-    onPress: () => navigationRef.navigate(route, undefined, { pop: true }),
+    onPress: () => openSection(route, currentRoute),
   }));
 }
