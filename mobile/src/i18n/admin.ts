@@ -98,6 +98,7 @@ export const useAdminText = defineTranslations('admin', {
       search: 'Buyer’s phone number',
       blocked: 'Blocked from ordering',
       blockedList: 'Blocked buyers',
+      inheritedBlock: 'This number’s earlier account was deleted while blocked.',
       orderCounts: {
         total: 'Ordered',
         delivered: 'Delivered',
@@ -201,6 +202,7 @@ export const useAdminText = defineTranslations('admin', {
       search: 'رقم هاتف المشتري',
       blocked: 'محظور من الطلب',
       blockedList: 'المشترون المحظورون',
+      inheritedBlock: 'حُذف الحساب السابق لهذا الرقم وهو محظور.',
       orderCounts: { total: 'الطلبات', delivered: 'المسلّمة', cancelled: 'الملغاة', undelivered: 'لم تُسلَّم' },
       noneBlocked: { title: 'لا يوجد مشترون محظورون', message: 'لحظر من يرسل طلبات وهمية اكتب رقم هاتفه.' },
       noMatch: { title: 'لا يوجد حساب بهذا الرقم', message: 'اكتب رقم الهاتف كاملاً (11 رقماً).' },

@@ -40,6 +40,8 @@ export const usePrivacyText = defineTranslations('privacy', {
         reviews: 'Your reviews, shown as “Former buyer”',
         orders: 'The stores’ records of your orders, with nothing that identifies you',
         open: 'A confirmed or shipped order keeps its address and phone until it ends',
+        block:
+          'If ordering is suspended for you, a coded fingerprint of your number, used only to keep the suspension if you sign up again',
       },
       returning: 'You can sign up again with the same number, as a new account.',
       ownsStore: 'You own {{store}}. Close it or transfer it before deleting your account.',
@@ -89,6 +91,8 @@ export const usePrivacyText = defineTranslations('privacy', {
         reviews: 'تقييماتك، وتظهر باسم «مشترٍ سابق»',
         orders: 'سجل طلباتك لدى المتاجر، دون ما يدلّ عليك',
         open: 'الطلب المؤكَّد أو المشحون يحتفظ بالعنوان والرقم حتى ينتهي',
+        block:
+          'إذا كان الطلب موقوفاً على حسابك: بصمة مشفّرة لرقمك، لا نستخدمها إلا ليبقى الإيقاف إن سجّلت من جديد',
       },
       returning: 'يمكنك التسجيل بالرقم نفسه لاحقاً، بحساب جديد.',
       ownsStore: 'أنت مالك {{store}}. أغلق المتجر أو انقل ملكيته قبل حذف حسابك.',

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../platform/server-module';
 import { listAddresses } from './addresses';
 import { authRoutes } from './auth-routes';
+import { retainOrderingBlock } from './blocked-phones';
 import { deleteExpiredCredentialsJob } from './delete-expired-credentials';
 import { profileRoutes } from './profile-routes';
 import { endSessions } from './sessions';
@@ -11,6 +12,7 @@ export const accountsModule: ServerModule = {
   jobs: [deleteExpiredCredentialsJob],
   exportUserData: async (context, user) => ({ addresses: await listAddresses(context, user.id) }),
   async eraseUserData(context, user) {
+    await retainOrderingBlock(context, user);
     await endSessions(context, { userId: user.id });
     await context.database.deleteFrom('addresses').where('userId', '=', user.id).execute();
     await context.database

@@ -19,6 +19,7 @@ declare module '../platform/database/tables' {
       deleted: Generated<boolean>;
       createdAt: Generated<string>;
     };
+    blockedPhones: { phoneHash: string };
     signInCodes: {
       id: Generated<string>;
       phoneHash: string;

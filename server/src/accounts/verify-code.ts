@@ -5,6 +5,7 @@ import { ApiError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
 import { subtractFromNow } from '../platform/database/expressions';
 import { runTransaction } from '../platform/database/transaction';
+import { restoreOrderingBlock } from './blocked-phones';
 import { createSession } from './sessions';
 import { hashSignInCode } from './sign-in-codes';
 import { USER_COLUMNS } from './users';
@@ -52,6 +53,7 @@ async function signIn(
     .returning(USER_COLUMNS)
     .$narrowType<{ phone: NotNull }>()
     .executeTakeFirstOrThrow();
+  await restoreOrderingBlock(context, user);
   const tokens = await createSession(context, user.id);
   return { ...tokens, user, profileMissing: user.name === null || user.governorate === null };
 }

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createApiClient } from '../support/api-client';
 import { createCheckoutBody, sendCheckout } from '../support/factories';
 import { useTestServer } from '../support/use-test-server';
 
@@ -64,6 +65,20 @@ describe('a blocked buyer', () => {
     return { buyer, checkoutBody: await createCheckoutBody(buyer, [[product, 1]]) };
   }
 
+  async function recreateAccount(buyer) {
+    const { phone, name, governorate } = buyer;
+    await buyer.delete('/me');
+    // Resets the limit of one code in 30 seconds.
+    await server.database.deleteFrom('signInCodes').execute();
+    await server.guest.post('/auth/otp', { phone });
+    const { accessToken } = await server.guest.post('/auth/verify', {
+      phone,
+      code: server.getSignInCode(phone),
+    });
+    const client = createApiClient(server.url, accessToken);
+    return { ...(await client.patch('/me', { name, governorate })), ...client };
+  }
+
   test('cannot order', async () => {
     const { buyer, checkoutBody } = await createBlockedBuyer();
     expect((await sendCheckout(buyer, checkoutBody)).code).toBe('ordering_blocked');
@@ -82,5 +97,40 @@ describe('a blocked buyer', () => {
       blockReason: REASON,
       orderCounts: { total: 1, delivered: 0, cancelled: 0, undelivered: 1 },
     });
+  });
+
+  test('cannot order from a new account with the same number', async () => {
+    const { buyer, checkoutBody } = await createBlockedBuyer();
+    const newBuyer = await recreateAccount(buyer);
+    expect((await sendCheckout(newBuyer, checkoutBody)).code).toBe('ordering_blocked');
+  });
+
+  test('stays blocked after a second deletion', async () => {
+    const { buyer, checkoutBody } = await createBlockedBuyer();
+    const newBuyer = await recreateAccount(await recreateAccount(buyer));
+    expect((await sendCheckout(newBuyer, checkoutBody)).code).toBe('ordering_blocked');
+  });
+
+  test("is listed under the new account, without the deleted account's reason or orders", async () => {
+    const newBuyer = await recreateAccount((await createBlockedBuyer()).buyer);
+    expect((await admin.get('/admin/buyers')).items[0]).toMatchObject({
+      id: newBuyer.id,
+      blockReason: null,
+      orderCounts: { total: 0 },
+    });
+  });
+
+  test('can order once the new account is unblocked', async () => {
+    const { buyer, checkoutBody } = await createBlockedBuyer();
+    const newBuyer = await recreateAccount(buyer);
+    await admin.patch(`/admin/buyers/${newBuyer.id}`, { orderingBlocked: false });
+    expect((await sendCheckout(newBuyer, checkoutBody)).status).toBe(200);
+  });
+
+  test('stays unblocked after a later deletion', async () => {
+    const { buyer, checkoutBody } = await createBlockedBuyer();
+    const newBuyer = await recreateAccount(buyer);
+    await admin.patch(`/admin/buyers/${newBuyer.id}`, { orderingBlocked: false });
+    expect((await sendCheckout(await recreateAccount(newBuyer), checkoutBody)).status).toBe(200);
   });
 });

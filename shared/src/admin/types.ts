@@ -37,6 +37,7 @@ export interface AdminBuyer {
   phone: string;
   governorate: Governorate | null;
   orderingBlocked: boolean;
+  /** Also null for a block that was carried over from a deleted account with the same phone. */
   blockReason: string | null;
   orderCounts: { total: number; delivered: number; cancelled: number; undelivered: number };
 }

@@ -21,7 +21,7 @@ import { findOwnedStore } from './findOwnedStore';
 import { useSignOut } from './hooks/useSignOut';
 
 const REMOVED_KEYS = ['profile', 'chats', 'progress', 'pending'] as const;
-const RETAINED_KEYS = ['reviews', 'orders', 'open'] as const;
+const RETAINED_KEYS = ['reviews', 'orders', 'open', 'block'] as const;
 
 function BulletCard({ lines, icon, tone }: { lines: string[]; icon: IconName; tone: Tone }) {
   return (

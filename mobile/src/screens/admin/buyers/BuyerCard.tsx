@@ -58,7 +58,7 @@ export function BuyerCard({ buyer }: { buyer: AdminBuyer }) {
           tone="warning"
           icon="cancel"
           title={t('buyers.blocked')}
-          message={isolateText(buyer.blockReason ?? '')}
+          message={isolateText(buyer.blockReason ?? t('buyers.inheritedBlock'))}
         />
       )}
       <BlockButton buyer={buyer} />

@@ -32,7 +32,11 @@ export function BuyersScreen() {
       flex: 2,
       render: (buyer) => <OrderCounts buyer={buyer} />,
     },
-    { key: 'reason', title: common('reason'), render: ({ blockReason }) => blockReason ?? '—' },
+    {
+      key: 'reason',
+      title: common('reason'),
+      render: (buyer) => (buyer.orderingBlocked ? (buyer.blockReason ?? t('buyers.inheritedBlock')) : '—'),
+    },
     {
       key: 'action',
       title: t('labels.action'),
