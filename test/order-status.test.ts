@@ -127,6 +127,14 @@ test("the buyer sees the store's reason for a rejection", async () => {
   expect(await getGroup(buyerPage, 'Cash to have ready').count()).toBe(0);
 });
 
+test("an English reader sees a suspension's reason in English", async () => {
+  const created = await server.createOrder();
+  const admin = await server.createAdmin();
+  await admin.patch(`/admin/stores/${created.store.id}`, { status: 'suspended', reason: 'شكاوى متكررة' });
+
+  await waitForText(await openBuyerOrder(created), 'The store is not taking orders for now');
+});
+
 test('marking an order undelivered names who did it and restores the stock', async () => {
   const { order, store, product } = await server.createOrder({ status: 'shipped', qty: 3 });
   const page = await openStoreOrders({ order, store });

@@ -1,3 +1,4 @@
+import { ORDER_REASONS } from '@nahar/shared/orders/reasons';
 import { defineTranslations } from './defineTranslations';
 
 export const useAdminDecisionText = defineTranslations('adminDecisions', {
@@ -69,9 +70,9 @@ export const useAdminDecisionText = defineTranslations('adminDecisions', {
       message:
         'Its items return to stock, and the buyer and the store see the reason. This cannot be undone.',
       reasons: {
-        first: 'The store is not responding',
-        second: 'The buyer asked to cancel',
-        third: 'The order is false',
+        first: ORDER_REASONS.storeNotResponding.en,
+        second: ORDER_REASONS.cancellationRequested.en,
+        third: ORDER_REASONS.falseOrder.en,
       },
     },
     buyer_blocked: {
@@ -155,7 +156,11 @@ export const useAdminDecisionText = defineTranslations('adminDecisions', {
       label: 'إنهاء الطلب',
       title: 'إنهاء الطلب {{subject}}؟',
       message: 'تعود الكمية إلى المخزون، ويرى المشتري والمتجر السبب. لا يمكن التراجع عن ذلك.',
-      reasons: { first: 'المتجر لا يرد', second: 'طلب المشتري الإلغاء', third: 'الطلب وهمي' },
+      reasons: {
+        first: ORDER_REASONS.storeNotResponding.ar,
+        second: ORDER_REASONS.cancellationRequested.ar,
+        third: ORDER_REASONS.falseOrder.ar,
+      },
     },
     buyer_blocked: {
       label: 'حظر المشتري',

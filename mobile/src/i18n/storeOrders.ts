@@ -1,3 +1,4 @@
+import { ORDER_REASONS } from '@nahar/shared/orders/reasons';
 import { defineTranslations } from './defineTranslations';
 
 export const useStoreOrdersText = defineTranslations('storeOrders', {
@@ -30,15 +31,15 @@ export const useStoreOrdersText = defineTranslations('storeOrders', {
     rejected: {
       title: 'Reject order {{number}}',
       confirm: 'Reject order',
-      outOfStock: 'The product is out of stock',
-      outOfArea: 'We cannot reach this address',
-      unreachable: 'We could not reach the buyer to confirm',
+      outOfStock: ORDER_REASONS.outOfStock.en,
+      outOfArea: ORDER_REASONS.outOfArea.en,
+      unreachable: ORDER_REASONS.notConfirmedByBuyer.en,
     },
     undelivered: {
       title: 'Order {{number}} was not delivered',
       confirm: 'End the order',
-      refused: 'Refused at the door',
-      unreachable: 'The buyer could not be reached',
+      refused: ORDER_REASONS.refusedAtDoor.en,
+      unreachable: ORDER_REASONS.buyerUnreachable.en,
     },
     delivered: {
       title: 'Was order {{number}} delivered?',
@@ -83,15 +84,15 @@ export const useStoreOrdersText = defineTranslations('storeOrders', {
     rejected: {
       title: 'رفض الطلب {{number}}',
       confirm: 'رفض الطلب',
-      outOfStock: 'نفدت كمية المنتج',
-      outOfArea: 'لا نستطيع الوصول إلى هذا العنوان',
-      unreachable: 'تعذّر الاتصال بالمشتري لتأكيد الطلب',
+      outOfStock: ORDER_REASONS.outOfStock.ar,
+      outOfArea: ORDER_REASONS.outOfArea.ar,
+      unreachable: ORDER_REASONS.notConfirmedByBuyer.ar,
     },
     undelivered: {
       title: 'تعذّر تسليم الطلب {{number}}',
       confirm: 'إنهاء الطلب',
-      refused: 'رفض المشتري الاستلام',
-      unreachable: 'تعذّر الوصول إلى المشتري',
+      refused: ORDER_REASONS.refusedAtDoor.ar,
+      unreachable: ORDER_REASONS.buyerUnreachable.ar,
     },
     delivered: {
       title: 'هل سُلِّم الطلب {{number}}؟',

@@ -1,4 +1,5 @@
 import type { StoreDecisionInput } from '@nahar/shared/admin/schemas';
+import { ORDER_REASONS } from '@nahar/shared/orders/reasons';
 import { listStoreTransitions, type StoreTransition } from '@nahar/shared/stores/status';
 import type { StoreStatus } from '@nahar/shared/stores/types';
 import { rejectPendingOrders } from '../orders/end-pending-orders';
@@ -12,7 +13,7 @@ import { recordAuditEntry } from './record-audit-entry';
 type DecisionEvent = StoreTransition['event'] | 'store_verified' | 'store_unverified';
 
 /** Shown to the buyers of a suspended store's pending orders. The admin's reason is for the owner only. */
-const SUSPENSION_ORDER_REASON = 'المتجر متوقف حالياً عن استقبال الطلبات';
+const SUSPENSION_ORDER_REASON = ORDER_REASONS.storeSuspended.ar;
 
 function getTransition(from: StoreStatus, to: StoreStatus): StoreTransition {
   const transition = listStoreTransitions(from).find((candidate) => candidate.to === to);

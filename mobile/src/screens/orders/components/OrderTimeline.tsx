@@ -1,8 +1,9 @@
+import { translateOrderReason } from '@nahar/shared/orders/reasons';
 import type { OrderParty } from '@nahar/shared/orders/status';
 import type { Order } from '@nahar/shared/orders/types';
 import { isolateText } from '@nahar/shared/text/bidi';
 import { Banner, Card, Divider, IconDisc, Stack } from '../../../components';
-import { useCommonText } from '../../../i18n';
+import { useCommonText, useLanguage } from '../../../i18n';
 import { useOrdersText } from '../../../i18n/orders';
 import { listTimelineSteps } from '../listTimelineSteps';
 import { ContactRow } from './ContactRow';
@@ -12,8 +13,10 @@ import { TimelineRow } from './TimelineRow';
 export function OrderTimeline({ order, party }: { order: Order; party: OrderParty }) {
   const t = useOrdersText();
   const common = useCommonText();
+  const language = useLanguage();
   const steps = listTimelineSteps(order);
-  const { driverName, driverPhone, reason } = order;
+  const { driverName, driverPhone } = order;
+  const reason = order.reason && translateOrderReason(order.reason, language);
   const hasDriver = order.status === 'shipped' && Boolean(driverName || driverPhone);
 
   return (
