@@ -149,6 +149,17 @@ test('a chat opened from a product sends its card and a photo with the first mes
     ]);
 });
 
+test('the card of a hidden product reads as no longer available', async () => {
+  const store = await server.createStore();
+  const product = await server.createProduct(store);
+  const { conversation, buyer } = await createStoreChat(server, { store });
+  await sendMessage(buyer, conversation, { text: '', productId: product.id });
+  const admin = await server.createAdmin();
+  await admin.patch(`/admin/products/${product.id}`, { hidden: true, reason: 'منتج مقلّد' });
+
+  await getBubble(await openThread(buyer, conversation), 'هذا المنتج لم يعد متاحاً').waitFor();
+});
+
 test('a failed message survives a reload and is sent by Retry', async () => {
   const { conversation, buyer } = await createStoreChat(server);
   const page = await openThread(buyer, conversation);

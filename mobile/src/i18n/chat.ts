@@ -28,6 +28,7 @@ export const useChatText = defineTranslations('chat', {
     status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent.' },
     photo: 'Photo in the chat',
     order: 'Order {{number}}',
+    productUnavailable: 'This product is no longer available',
     composer: {
       label: 'Your message',
       placeholder: 'Message…',
@@ -86,6 +87,7 @@ export const useChatText = defineTranslations('chat', {
     status: { sending: 'قيد الإرسال', sent: 'أُرسلت', read: 'قُرئت', failed: 'لم تُرسل الرسالة.' },
     photo: 'صورة في المحادثة',
     order: 'الطلب {{number}}',
+    productUnavailable: 'هذا المنتج لم يعد متاحاً',
     composer: {
       label: 'رسالتك',
       placeholder: 'اكتب رسالتك…',

@@ -12,6 +12,11 @@ export const PRODUCT_ATTACHMENT = sql<ProductAttachment>`json_build_object(
   'priceIqd', products.price_iqd, 'offerPriceIqd', products.offer_price_iqd
 )`;
 
+/** For a query that joins `products` and `stores`. */
+export const IS_PRODUCT_LISTED = sql<boolean>`(
+  products.active and products.hidden_reason is null and stores.status = 'approved'
+)`;
+
 export const ORDER_ATTACHMENT = sql<OrderAttachment>`json_build_object(
   'id', orders.id, 'storeId', orders.store_id, 'number', orders.number, 'status', orders.status,
   'totalIqd', orders.total_iqd, 'items', orders.items
@@ -42,9 +47,7 @@ async function readProductAttachment(
     .innerJoin('stores', 'stores.id', 'products.storeId')
     .select(PRODUCT_ATTACHMENT.as('product'))
     .where('products.id', '=', productId)
-    .where('products.active', '=', true)
-    .where('products.hiddenReason', 'is', null)
-    .where('stores.status', '=', 'approved');
+    .where(IS_PRODUCT_LISTED);
   if (storeId) query = query.where('stores.id', '=', storeId);
   const { product } = await query.executeTakeFirstOrThrow(() => createNotFoundError('Product'));
   return product;

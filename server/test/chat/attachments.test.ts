@@ -65,6 +65,45 @@ describe('cards', () => {
   });
 });
 
+describe('the card of an unlisted product', async () => {
+  const admin = await server.createAdmin();
+  const UNAVAILABLE_CARD = { product: null, productUnavailable: true };
+
+  async function sendProductCard() {
+    const cardStore = await server.createStore();
+    const { id: productId } = await server.createProduct(cardStore);
+    const chat = await createStoreChat(server, { store: cardStore });
+    await sendMessage(chat.buyer, chat.conversation, { productId });
+    const getMessage = async () => (await listMessages(chat.buyer, chat.conversation))[0];
+    return { cardStore, productId, getMessage };
+  }
+
+  test('is unavailable once an admin hides the product', async () => {
+    const { productId, getMessage } = await sendProductCard();
+    await admin.patch(`/admin/products/${productId}`, { hidden: true, reason: 'منتج مقلّد' });
+    expect(await getMessage()).toMatchObject(UNAVAILABLE_CARD);
+  });
+
+  test('is unavailable once the store archives the product', async () => {
+    const { cardStore, productId, getMessage } = await sendProductCard();
+    await cardStore.owner.patch(`/stores/${cardStore.id}/products/${productId}`, { active: false });
+    expect(await getMessage()).toMatchObject(UNAVAILABLE_CARD);
+  });
+
+  test('is unavailable while the store is suspended', async () => {
+    const { cardStore, getMessage } = await sendProductCard();
+    await admin.patch(`/admin/stores/${cardStore.id}`, { status: 'suspended', reason: 'شكاوى متكررة' });
+    expect(await getMessage()).toMatchObject(UNAVAILABLE_CARD);
+  });
+
+  test('shows the product again once it is restored', async () => {
+    const { productId, getMessage } = await sendProductCard();
+    await admin.patch(`/admin/products/${productId}`, { hidden: true, reason: 'منتج مقلّد' });
+    await admin.patch(`/admin/products/${productId}`, { hidden: false });
+    expect(await getMessage()).toMatchObject({ product: { id: productId }, productUnavailable: false });
+  });
+});
+
 describe('photos', async () => {
   const photoUrl = await uploadPhoto(buyer, 'chat');
   await sendMessage(buyer, conversation, { text: '', photoUrl });

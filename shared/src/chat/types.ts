@@ -45,6 +45,8 @@ export interface Message extends Attachments {
   senderId: string | null;
   text: string;
   photoUrl: string | null;
+  /** The message had a product card, and `product` is null because that product is no longer listed. */
+  productUnavailable: boolean;
   automatic: boolean;
   /** Whether the opposite side has read it. */
   read: boolean;

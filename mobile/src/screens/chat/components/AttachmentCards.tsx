@@ -33,6 +33,21 @@ export function ProductAttachmentCard({
   );
 }
 
+export function UnavailableProductCard() {
+  const t = useChatText();
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Icon name="eye-off-outline" tone="muted" />
+        <Text flex variant="small" tone="secondary">
+          {t('productUnavailable')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
 interface OrderAttachmentCardProps {
   order: OrderAttachment;
   onOpen?: (order: OrderAttachment) => void;

@@ -1,28 +1,28 @@
-import type { OrderAttachment } from '@nahar/shared/chat/types';
+import type { Message, OrderAttachment } from '@nahar/shared/chat/types';
 import { getTextDirection } from '@nahar/shared/text/bidi';
 import type { ReactNode } from 'react';
 import { Row, Stack, Text } from '../../../components';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { MessageContent } from '../../../store/chatDraftsSlice';
 import { createStyles, useDirection } from '../../../theme';
-import { OrderAttachmentCard, ProductAttachmentCard } from './AttachmentCards';
+import { OrderAttachmentCard, ProductAttachmentCard, UnavailableProductCard } from './AttachmentCards';
 import { MessagePhoto } from './MessagePhoto';
 
 const ATTACHMENT_BUBBLE_WIDTH = 296;
 
 interface BubbleProps {
-  content: MessageContent;
+  content: MessageContent & Partial<Pick<Message, 'productUnavailable'>>;
   isOwn: boolean;
   footer: ReactNode;
   onOpenOrder?: (order: OrderAttachment) => void;
 }
 
 export function Bubble({ content, isOwn, footer, onOpenOrder }: BubbleProps) {
-  const { text, photoUrl, product, order } = content;
+  const { text, photoUrl, product, productUnavailable, order } = content;
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { direction } = useDirection();
-  const hasAttachment = Boolean(photoUrl ?? product ?? order);
+  const hasAttachment = Boolean(photoUrl ?? product ?? order ?? productUnavailable);
   const textAlignment = (getTextDirection(text) ?? direction) === direction ? 'start' : 'end';
 
   return (
@@ -38,6 +38,7 @@ export function Bubble({ content, isOwn, footer, onOpenOrder }: BubbleProps) {
           onPress={() => navigation.navigate('Product', { productId: product.id })}
         />
       )}
+      {productUnavailable && <UnavailableProductCard />}
       {photoUrl ? <MessagePhoto url={photoUrl} /> : null}
       {text ? (
         <Text selectable userText align={textAlignment} style={styles.inset}>
