@@ -90,7 +90,8 @@ function createSpecsSchema(specs: unknown): Schema {
   if (extraLabels.some((label) => label.trim() === '')) return createRejectingSchema(encodeIssue('invalid'));
 
   const fields = entries.map(([key, value]) => [key, TYPED_SPEC_FIELDS.get(key) ?? getExtraRowField(value)]);
-  return object(Object.fromEntries(fields)).transform(() => Object.fromEntries(entries));
+  // yup builds a cast object from its last field to its first, so reversed fields keep the input's key order.
+  return object(Object.fromEntries(fields.reverse())).transform(() => Object.fromEntries(entries));
 }
 
 /** Casts and checks typed keys, keeps other keys as free extra rows, and drops blank values. */

@@ -37,6 +37,13 @@ describe('specs', () => {
     });
   });
 
+  test.each([
+    ['no value needs casting', { Origin: 'China', Frame: 'Black', Gift: 'Cable' }],
+    ['a value is trimmed', { Origin: 'China ', Frame: 'Black', Gift: 'Cable' }],
+  ])('extra rows keep their order when %s', (_, specs) => {
+    expect(Object.keys(validateProduct({ specs }).specs)).toEqual(['Origin', 'Frame', 'Gift']);
+  });
+
   test('20 extra rows are accepted', () => {
     expect(validateProduct({ specs: createExtraRows(20) }).specs).toEqual(createExtraRows(20));
   });
