@@ -57,6 +57,12 @@ describe.each(versions)('the data of release %s', async (version) => {
     },
   );
 
+  test('finds a stored product by a fragment of its model number', async () => {
+    expect((await server.guest.get('/products?q=KM585')).items).toMatchObject([
+      { modelKey: 'JKM585N-72HL4' },
+    ]);
+  });
+
   test('takes a new order with the next number and a consistent ledger', async () => {
     // The fixture's users hold the factories' first phone numbers.
     const user = await server.createUser({ phone: '+9647800000001' });

@@ -63,6 +63,9 @@ describe('matching', () => {
     ['the start of a word', 'Trac', ['epever']],
     ['the start of a model number', 'jkm585', ['jinko']],
     ['the middle of a model number', '72HL4', ['jinko']],
+    ['a model number cut inside its letters', 'KM585', ['jinko']],
+    ['a model number cut inside its digits', '85N-72', ['jinko']],
+    ['a spaced model number cut at both ends', 'PF500', ['growatt']],
     ['a model number without its spaces', 'SPF5000ES', ['growatt']],
     ['a model number without its dash', 'dg12 200', ['ritar']],
     ['a hyphenated name', 'Hi-MO', ['longi']],
@@ -98,6 +101,15 @@ describe('matching', () => {
 
   test('a number does not match a longer number', async () => {
     expect(await searchSkus('500')).toEqual([]);
+  });
+
+  test.each(['85', 'km', 'racer', 'g12'])('%s is too general to match inside a word', async (q) => {
+    expect(await searchSkus(q)).toEqual([]);
+  });
+
+  test('a capacity does not match the end of a larger one', async () => {
+    await server.createProduct(store, { category: 'inverter', title: 'Must 1650W' });
+    expect(await searchSkus('650W')).toEqual([]);
   });
 
   test('the named category comes before products that only mention it', async () => {

@@ -1,5 +1,6 @@
 import { CATEGORIES, type Category } from '@nahar/shared/catalogue/types';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isModelFragment, toFragmentLexeme } from './model-fragments';
 import { isNumberWord, splitSegments } from './split-words';
 import { findTerm, tokenizeText, type Token } from './tokenize-text';
 
@@ -15,12 +16,22 @@ function buildHyphenatedQuery(word: string): string | undefined {
   return parts.length > 1 ? parts.filter(Boolean).join(' & ') : undefined;
 }
 
+function buildFragmentQuery(word: string): string | undefined {
+  return isModelFragment(word) ? `${toFragmentLexeme(word)}:*` : undefined;
+}
+
 /** A trade term or a number must match whole, so that `100` does not find `1000`. Other words match as prefixes. */
 function buildTokenQuery({ text, term }: Token): string {
   if (term) return term;
   if (isNumberWord(text)) return text;
   const segments = splitSegments(text);
-  const alternatives = [`${segments.join('')}:*`, buildCompoundQuery(segments), buildHyphenatedQuery(text)];
+  const word = segments.join('');
+  const alternatives = [
+    `${word}:*`,
+    // A capacity is never read as a fragment, so that `650w` does not find `1650w`.
+    buildCompoundQuery(segments) ?? buildFragmentQuery(word),
+    buildHyphenatedQuery(text),
+  ];
   return `(${alternatives.filter(Boolean).join(' | ')})`;
 }
 

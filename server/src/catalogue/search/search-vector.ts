@@ -1,6 +1,7 @@
 import { foldModelKey } from '@nahar/shared/catalogue/fold-text';
 import { getBatteryKwh } from '@nahar/shared/catalogue/spec-values';
 import type { ProductValues } from '../product-values';
+import { listFragmentLexemes } from './model-fragments';
 import { isNumberWord, splitSegments, splitWords } from './split-words';
 import { findTerm, tokenizeText } from './tokenize-text';
 import type { UNIT_SPELLINGS } from './trade-terms';
@@ -43,7 +44,7 @@ function listCapacityLexemes(product: ProductValues): string[] {
   return capacities.flatMap(([value, unit]) => (typeof value === 'number' ? [String(value), unit] : []));
 }
 
-/** Returns a product's `tsvector` as text. Lexemes hold only letters, digits and points, so none needs quoting. */
+/** Returns a product's `tsvector` as text. Lexemes hold only letters, digits, `.` and `_`, so none needs quoting. */
 export function buildSearchVector(product: ProductValues): string {
   const lexemes = [
     product.category,
@@ -57,5 +58,6 @@ export function buildSearchVector(product: ProductValues): string {
     ...listWordLexemes(splitWords(product.modelKey).join('-')),
     ...listCapacityLexemes(product),
   ];
-  return [...new Set(lexemes)].filter((lexeme) => lexeme.length <= MAX_LEXEME_LENGTH).join(' ');
+  const uniqueLexemes = [...new Set(lexemes)].filter((lexeme) => lexeme.length <= MAX_LEXEME_LENGTH);
+  return [...uniqueLexemes, ...listFragmentLexemes(uniqueLexemes)].join(' ');
 }
