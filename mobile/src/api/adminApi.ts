@@ -36,7 +36,9 @@ function createListOptions(url: string) {
   };
 }
 
-export const adminApi = baseApi.enhanceEndpoints({ addTagTypes: [...TAGS, 'OrderList'] }).injectEndpoints({
+const taggedApi = baseApi.enhanceEndpoints({ addTagTypes: [...TAGS, 'OrderList', 'Catalogue'] });
+
+export const adminApi = taggedApi.injectEndpoints({
   endpoints: (build) => ({
     getAdminOverview: build.query<AdminOverview, void>({
       query: () => ({ url: '/admin/overview' }),
@@ -72,11 +74,11 @@ export const adminApi = baseApi.enhanceEndpoints({ addTagTypes: [...TAGS, 'Order
     }),
     decideOnStore: build.mutation<Store, StoreDecisionInput & { storeId: string }>({
       query: ({ storeId, ...data }) => ({ url: `/admin/stores/${storeId}`, method: 'PATCH', data }),
-      invalidatesTags: TAGS,
+      invalidatesTags: [...TAGS, 'Catalogue'],
     }),
     setProductVisibility: build.mutation<ModeratedProduct, ProductVisibilityInput & { productId: string }>({
       query: ({ productId, ...data }) => ({ url: `/admin/products/${productId}`, method: 'PATCH', data }),
-      invalidatesTags: TAGS,
+      invalidatesTags: [...TAGS, 'Catalogue'],
     }),
     setOrderingBlocked: build.mutation<AdminBuyer, BuyerBlockInput & { buyerId: string }>({
       query: ({ buyerId, ...data }) => ({ url: `/admin/buyers/${buyerId}`, method: 'PATCH', data }),

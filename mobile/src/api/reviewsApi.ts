@@ -12,7 +12,7 @@ export interface ReviewSubject {
 /** The catalogue and the admin console show the store's rating. */
 const RATING_TAGS = ['Review', 'Catalogue', 'Admin'] as const;
 
-const reviewsApi = baseApi.enhanceEndpoints({ addTagTypes: RATING_TAGS }).injectEndpoints({
+export const reviewsApi = baseApi.enhanceEndpoints({ addTagTypes: RATING_TAGS }).injectEndpoints({
   endpoints: (build) => ({
     listReviews: build.infiniteQuery<ReviewPage, ReviewSubject & { stars?: number; limit?: number }, Cursor>({
       infiniteQueryOptions: cursorPagination,

@@ -19,13 +19,15 @@ interface ProductKey {
 }
 
 /** `Membership` covers the store's first steps, which count its products. */
-const CHANGED_TAGS = ['StoreProductList', 'Membership'] as const;
+const CHANGED_TAGS = ['StoreProductList', 'Catalogue', 'Membership'] as const;
 
 function getProductUrl({ storeId, productId }: ProductKey): string {
   return `/stores/${storeId}/products/${encodeURIComponent(productId)}`;
 }
 
-const storeProductsApi = baseApi.enhanceEndpoints({ addTagTypes: CHANGED_TAGS }).injectEndpoints({
+const taggedApi = baseApi.enhanceEndpoints({ addTagTypes: [...CHANGED_TAGS, 'OrderList'] });
+
+const storeProductsApi = taggedApi.injectEndpoints({
   endpoints: (build) => ({
     listStoreProducts: build.infiniteQuery<StoreProductPage, StoreProductFilters, Cursor>({
       infiniteQueryOptions: cursorPagination,
@@ -33,7 +35,8 @@ const storeProductsApi = baseApi.enhanceEndpoints({ addTagTypes: CHANGED_TAGS })
         url: `/stores/${storeId}/products`,
         params: { ...filters, cursor: pageParam },
       }),
-      providesTags: ['StoreProductList'],
+      // Placing or ending an order changes stock.
+      providesTags: ['StoreProductList', 'OrderList'],
     }),
     getStoreProduct: build.query<StoreProduct, ProductKey>({
       query: (key) => ({ url: getProductUrl(key) }),
@@ -65,7 +68,7 @@ const storeProductsApi = baseApi.enhanceEndpoints({ addTagTypes: CHANGED_TAGS })
         headers: { 'Idempotency-Key': idempotencyKey },
         data: changes,
       }),
-      invalidatesTags: ['StoreProductList'],
+      invalidatesTags: ['StoreProductList', 'Catalogue'],
       // The saved row shows at once, without waiting for every loaded page to be fetched again.
       async onQueryStarted({ storeId, productId }, { queryFulfilled, dispatch, getState }) {
         const response = await queryFulfilled.catch(() => null);

@@ -18,8 +18,10 @@ interface MemberKey extends StoreKey {
 
 /** The `account:changed` event invalidates this tag, which keeps the owner's store and staff live. */
 const TAGS = ['Membership'] as const;
+/** For a change that buyers see too. */
+const PUBLIC_CHANGE_TAGS = [...TAGS, 'Catalogue'] as const;
 
-const storesApi = baseApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoints({
+const storesApi = baseApi.enhanceEndpoints({ addTagTypes: PUBLIC_CHANGE_TAGS }).injectEndpoints({
   endpoints: (build) => ({
     getOwnedStore: build.query<Store, string>({
       query: (storeId) => ({ url: `/stores/${storeId}` }),
@@ -43,11 +45,11 @@ const storesApi = baseApi.enhanceEndpoints({ addTagTypes: TAGS }).injectEndpoint
     }),
     updateStoreSettings: build.mutation<Store, StoreKey & StoreSettingsInput>({
       query: ({ storeId, ...data }) => ({ url: `/stores/${storeId}`, method: 'PATCH', data }),
-      invalidatesTags: TAGS,
+      invalidatesTags: PUBLIC_CHANGE_TAGS,
     }),
     closeStore: build.mutation<Store, string>({
       query: (storeId) => ({ url: `/stores/${storeId}/close`, method: 'POST', data: {} }),
-      invalidatesTags: TAGS,
+      invalidatesTags: PUBLIC_CHANGE_TAGS,
     }),
     offerTransfer: build.mutation<unknown, MemberKey>({
       query: ({ storeId, ...data }) => ({ url: `/stores/${storeId}/transfer`, method: 'POST', data }),

@@ -1,11 +1,12 @@
 import { STAR_VALUES, type Review } from '@nahar/shared/reviews/types';
 import { useListMembershipsQuery } from '../../api/accountApi';
-import { useListReviewsInfiniteQuery } from '../../api/reviewsApi';
+import { reviewsApi, useListReviewsInfiniteQuery } from '../../api/reviewsApi';
 import { EmptyState, PagedList, Screen } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { useReviewsText } from '../../i18n/reviews';
 import type { ScreenProps } from '../../navigation/types';
+import { useAppDispatch } from '../../store/hooks';
 import { ModerationButton } from './components/ModerationButton';
 import { RatingSummaryCard } from './components/RatingSummaryCard';
 import { ReplyButton } from './components/ReplyButton';
@@ -16,6 +17,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   const { productId, storeId } = route.params ?? {};
   const stars = STAR_VALUES.find((candidate) => candidate === route.params?.stars);
   const t = useReviewsText();
+  const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const memberships = useListMembershipsQuery(undefined, { skip: !user }).data?.items ?? [];
   // A notification may open this screen moments after its list was cached.
@@ -26,7 +28,8 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   const summary = query.data?.pages[0]?.summary;
 
   useSocketEvent('notification:new', ({ type }) => {
-    if (type === 'review_received' || type === 'review_replied') void query.refetch();
+    if (type === 'review_received' || type === 'review_replied')
+      dispatch(reviewsApi.util.invalidateTags(['Review']));
   });
 
   function setStars(nextStars: number | undefined) {

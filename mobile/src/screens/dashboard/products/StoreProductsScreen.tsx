@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useListStoreProductsInfiniteQuery } from '../../../api/storeProductsApi';
 import { Button, EmptyState, PagedList, SkeletonList } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useSocketEvent } from '../../../hooks/useSocketEvent';
 import { useStoreProductsText } from '../../../i18n/storeProducts';
 import { useIsWide } from '../../../theme';
 import { DashboardTabScreen } from '../components/DashboardTabScreen';
@@ -22,7 +21,6 @@ export function StoreProductsScreen({ route, navigation }: DashboardScreenProps<
   const filter = STORE_PRODUCT_FILTERS.find((candidate) => candidate === route.params?.filter);
   const query = useListStoreProductsInfiniteQuery({ storeId, q, filter });
   const isCatalogueEmpty = !q && !searchText && query.currentData?.pages[0]?.counts?.all === 0;
-  useSocketEvent('order:status', () => void query.refetch());
 
   function clearFilters() {
     setSearchText('');
