@@ -60,6 +60,18 @@ test('a closed order pane stays closed when an order arrives', async () => {
   expect(await page.getByRole('region', { name: /^Order/ }).count()).toBe(0);
 });
 
+test('"Message the buyer" opens Chats in the dashboard, with the order attached', async () => {
+  const { store, order } = await server.createOrder();
+  const page = await openWideDashboard(store, `orders/${order.id}`);
+
+  await getButton(page, 'Message the buyer').click();
+  await getButton(page, 'Remove the attachment').waitFor();
+  await getButton(page, 'Send').click();
+
+  await page.getByRole('log').getByText(`Order ${order.number}`).waitFor();
+  expect(page.url()).toContain(`/dashboard/${store.id}/chats`);
+});
+
 test("the browser's Back visits each earlier tab after leaving Settings through the sidebar", async () => {
   const page = await openWideDashboard(await server.createStore(), 'orders');
   await openTab(page, 'Products');

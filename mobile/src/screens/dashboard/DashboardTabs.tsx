@@ -23,7 +23,7 @@ function DashboardTabBar({ state }: { state: NavigationState }) {
   const { name, params = {} } = state.routes[state.index] ?? {};
   const items = useDashboardTabItems(name);
   // An open order pins its own actions at the bottom.
-  const isOrderOpen = 'orderId' in params && Boolean(params.orderId);
+  const isOrderOpen = name === 'StoreOrders' && 'orderId' in params && Boolean(params.orderId);
   return !isOrderOpen && <TabBar items={items} />;
 }
 

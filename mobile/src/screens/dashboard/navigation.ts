@@ -14,7 +14,7 @@ export interface DashboardScreenProps<Name extends keyof DashboardScreenParams> 
 }
 
 export function useDashboardNavigation() {
-  return useNavigation<NativeStackNavigationProp<DashboardStackParams & RootStackParams>>();
+  return useNavigation<NativeStackNavigationProp<DashboardScreenParams & RootStackParams>>();
 }
 
 /** Closes the screens above the dashboard's tabs. Also works from the sidebar, which is outside any screen. */

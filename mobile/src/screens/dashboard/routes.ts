@@ -4,7 +4,8 @@ import { defineRoutes } from '../../navigation/defineRoutes';
 export type DashboardTabParams = {
   StoreOrders: { orderId?: string } | undefined;
   StoreProducts: { filter?: string } | undefined;
-  StoreChats: { conversationId?: string } | undefined;
+  /** `buyerId` selects the conversation with that buyer. `orderId` is attached to the next message. */
+  StoreChats: { conversationId?: string; buyerId?: string; orderId?: string } | undefined;
   StoreReports: { from?: string; to?: string } | undefined;
   StoreStaff: undefined;
 };

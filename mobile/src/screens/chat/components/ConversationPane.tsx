@@ -6,6 +6,7 @@ import { AsyncContent, Divider, Footer, Row, Stack, Text } from '../../../compon
 import { SplitView } from '../../../components/data';
 import { useLanguage } from '../../../i18n';
 import { useTheme } from '../../../theme';
+import type { DraftCard } from '../hooks/useDraftAttachments';
 import { Composer } from './Composer';
 import { ConversationAvatar } from './ConversationAvatar';
 import { CounterpartStatus } from './CounterpartStatus';
@@ -16,7 +17,7 @@ import { Thread } from './Thread';
 const ORDERS_PANEL_WIDTH = 280;
 
 /** An agent's conversation beside the inbox on a wide screen. */
-export function ConversationPane({ conversationId }: { conversationId: string }) {
+export function ConversationPane({ conversationId, card }: { conversationId: string; card?: DraftCard }) {
   const language = useLanguage();
   const { sizes } = useTheme();
   const hasOrdersPanel = useWindowDimensions().width >= sizes.wideContent;
@@ -38,7 +39,7 @@ export function ConversationPane({ conversationId }: { conversationId: string })
         <Divider />
         <Thread conversation={conversation} />
         <Footer>
-          <Composer conversation={conversation} />
+          <Composer conversation={conversation} card={card} />
         </Footer>
       </>
     );

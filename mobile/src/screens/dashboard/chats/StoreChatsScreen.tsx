@@ -7,6 +7,7 @@ import type { DashboardScreenProps } from '../navigation';
 import { useDashboardStore } from '../useDashboardStore';
 
 export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'StoreChats'>) {
+  const { conversationId: selectedId, buyerId, orderId } = route.params ?? {};
   const t = useDashboardText();
   const { storeId } = useDashboardStore();
   const { supportUnreadCount } = useStoreChatCounts(storeId);
@@ -32,8 +33,10 @@ export function StoreChatsScreen({ route, navigation }: DashboardScreenProps<'St
       <AgentInbox
         filter={{ storeId }}
         header={header}
-        selectedId={route.params?.conversationId}
-        onSelect={(conversationId) => navigation.setParams({ conversationId })}
+        selectedId={selectedId}
+        buyerId={buyerId}
+        card={{ orderId, onRemove: () => navigation.replaceParams({ buyerId }) }}
+        onSelect={(conversationId) => navigation.replaceParams({ conversationId })}
       />
     </DashboardTabScreen>
   );
