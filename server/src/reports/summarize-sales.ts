@@ -1,74 +1,82 @@
 import { getDayStart } from '@nahar/shared/dates/baghdad-time';
-import type { Governorate } from '@nahar/shared/geography/governorates';
+import { GOVERNORATES, type Governorate } from '@nahar/shared/geography/governorates';
 import type { OrderStatus } from '@nahar/shared/orders/status';
 import { getPreviousRange, getSeriesInterval, splitRange } from '@nahar/shared/reports/ranges';
 import type { DayRange, ProductSales, SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { selectDeliveredLines, selectDeliveredOrders, selectEndedOrders } from './select-ended-orders';
+import { selectDeliveredLines, selectEndedOrders } from './select-ended-orders';
 
 const DEFAULT_TOP_PRODUCT_COUNT = 10;
 
-const ORDER_COUNT = sql<number>`count(*)`.as('orderCount');
-const REVENUE = sql<number>`sum(subtotal_iqd + delivery_fee_iqd)`.as('revenueIqd');
-
-interface OrderGroup {
+interface StatusGroup {
   status: OrderStatus;
-  governorate: Governorate;
   orderCount: number;
   revenueIqd: number;
   goodsIqd: number;
 }
 
-/** One scan serves both the totals and the sales by governorate. The highest revenue comes first. */
-function groupEndedOrders(context: ServerContext, storeId: string, range: DayRange): Promise<OrderGroup[]> {
+interface OrderGroup extends StatusGroup {
+  governorate: Governorate;
+  bucketIndex: number;
+}
+
+function selectStatusGroups(context: ServerContext, storeId: string, range: DayRange) {
   return selectEndedOrders(context, storeId, range)
-    .select(['status', 'governorate', ORDER_COUNT, REVENUE, sql<number>`sum(subtotal_iqd)`.as('goodsIqd')])
-    .groupBy(['status', 'governorate'])
-    .orderBy('revenueIqd', 'desc')
-    .orderBy('governorate')
+    .select([
+      'status',
+      sql<number>`count(*)`.as('orderCount'),
+      sql<number>`sum(subtotal_iqd + delivery_fee_iqd)`.as('revenueIqd'),
+      sql<number>`sum(subtotal_iqd)`.as('goodsIqd'),
+    ])
+    .groupBy('status');
+}
+
+/** One scan serves the totals, the series and the sales by governorate. */
+function listOrderGroups(
+  context: ServerContext,
+  storeId: string,
+  range: DayRange,
+  buckets: DayRange[],
+): Promise<OrderGroup[]> {
+  const bucketStarts = buckets.map(({ from }) => getDayStart(from).toISOString());
+  return selectStatusGroups(context, storeId, range)
+    .select([
+      'governorate',
+      sql<number>`width_bucket(ended_at, ${bucketStarts}::timestamptz[]) - 1`.as('bucketIndex'),
+    ])
+    .groupBy(['governorate', 'bucketIndex'])
     .execute();
 }
 
-function calculateTotals(groups: OrderGroup[]): SalesTotals {
-  const sumField = (status: OrderStatus, field: 'orderCount' | 'revenueIqd' | 'goodsIqd') =>
-    groups.filter((group) => group.status === status).reduce((sum, group) => sum + group[field], 0);
-  const orderCount = sumField('delivered', 'orderCount');
-  const revenueIqd = sumField('delivered', 'revenueIqd');
-  const goodsIqd = sumField('delivered', 'goodsIqd');
+function sumGroups(
+  groups: StatusGroup[],
+  status: OrderStatus,
+  field: Exclude<keyof StatusGroup, 'status'>,
+): number {
+  return groups.filter((group) => group.status === status).reduce((sum, group) => sum + group[field], 0);
+}
+
+function sumDeliveredOrders(groups: StatusGroup[]): Pick<SalesTotals, 'orderCount' | 'revenueIqd'> {
+  return {
+    orderCount: sumGroups(groups, 'delivered', 'orderCount'),
+    revenueIqd: sumGroups(groups, 'delivered', 'revenueIqd'),
+  };
+}
+
+function calculateTotals(groups: StatusGroup[]): SalesTotals {
+  const { orderCount, revenueIqd } = sumDeliveredOrders(groups);
+  const goodsIqd = sumGroups(groups, 'delivered', 'goodsIqd');
   return {
     orderCount,
     revenueIqd,
     goodsIqd,
     deliveryFeesIqd: revenueIqd - goodsIqd,
     averageOrderIqd: orderCount === 0 ? 0 : Math.round(revenueIqd / orderCount),
-    cancelledCount: sumField('cancelled', 'orderCount'),
-    rejectedCount: sumField('rejected', 'orderCount'),
-    undeliveredCount: sumField('undelivered', 'orderCount'),
+    cancelledCount: sumGroups(groups, 'cancelled', 'orderCount'),
+    rejectedCount: sumGroups(groups, 'rejected', 'orderCount'),
+    undeliveredCount: sumGroups(groups, 'undelivered', 'orderCount'),
   };
-}
-
-async function calculateSeries(
-  context: ServerContext,
-  storeId: string,
-  range: DayRange,
-): Promise<Pick<SalesSummary, 'interval' | 'series'>> {
-  const interval = getSeriesInterval(range);
-  const buckets = splitRange(range, interval);
-  const bucketStarts = buckets.map(({ from }) => getDayStart(from).toISOString());
-  const rows = await selectDeliveredOrders(context, storeId, range)
-    .select([
-      sql<number>`width_bucket(ended_at, ${bucketStarts}::timestamptz[]) - 1`.as('bucketIndex'),
-      ORDER_COUNT,
-      REVENUE,
-    ])
-    .groupBy('bucketIndex')
-    .execute();
-  const series = buckets.map((bucket, index) => {
-    const { orderCount = 0, revenueIqd = 0 } = rows.find((row) => row.bucketIndex === index) ?? {};
-    return { ...bucket, orderCount, revenueIqd };
-  });
-  return { interval, series };
 }
 
 function listTopProducts(
@@ -102,10 +110,15 @@ function listTopProducts(
     .execute();
 }
 
+/** The highest revenue comes first, and equal revenues are in alphabetical order. */
 function listGovernorateSales(groups: OrderGroup[]): SalesSummary['governorates'] {
-  return groups
-    .filter(({ status }) => status === 'delivered')
-    .map(({ governorate, orderCount, revenueIqd }) => ({ governorate, orderCount, revenueIqd }));
+  return GOVERNORATES.toSorted()
+    .map((governorate) => ({
+      governorate,
+      ...sumDeliveredOrders(groups.filter((group) => group.governorate === governorate)),
+    }))
+    .filter(({ orderCount }) => orderCount > 0)
+    .sort((first, second) => second.revenueIqd - first.revenueIqd);
 }
 
 /** Call this inside `readSnapshot`, so that the parts of the summary agree with each other. */
@@ -116,13 +129,19 @@ export async function summarizeSales(
   topProductCount = DEFAULT_TOP_PRODUCT_COUNT,
 ): Promise<SalesSummary> {
   const previousRange = getPreviousRange(range);
-  const groups = await groupEndedOrders(context, storeId, range);
-  const previousGroups = await groupEndedOrders(context, storeId, previousRange);
+  const interval = getSeriesInterval(range);
+  const buckets = splitRange(range, interval);
+  const groups = await listOrderGroups(context, storeId, range, buckets);
+  const previousGroups = await selectStatusGroups(context, storeId, previousRange).execute();
   return {
     ...range,
     totals: calculateTotals(groups),
     previous: { ...previousRange, ...calculateTotals(previousGroups) },
-    ...(await calculateSeries(context, storeId, range)),
+    interval,
+    series: buckets.map((bucket, index) => ({
+      ...bucket,
+      ...sumDeliveredOrders(groups.filter(({ bucketIndex }) => bucketIndex === index)),
+    })),
     topProducts: await listTopProducts(context, storeId, range, topProductCount),
     governorates: listGovernorateSales(groups),
   };
