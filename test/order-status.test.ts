@@ -127,6 +127,18 @@ test("the buyer sees the store's reason for a rejection", async () => {
   expect(await getGroup(buyerPage, 'Cash to have ready').count()).toBe(0);
 });
 
+test('closing the rejection dialog asks before it discards a typed reason', async () => {
+  const page = await openStoreOrders(await server.createOrder());
+  await getButton(page, 'Reject').click();
+  await page.getByRole('radio', { name: 'Another reason' }).click();
+  await page.getByLabel('Write the reason').fill('The road is closed');
+
+  await getButton(page, 'Close').click();
+
+  await waitForText(page, 'What you typed has not been saved.');
+  expect(await page.getByLabel('Write the reason').inputValue()).toBe('The road is closed');
+});
+
 test("an English reader sees a suspension's reason in English", async () => {
   const created = await server.createOrder();
   const admin = await server.createAdmin();

@@ -6,6 +6,7 @@ export {
   FormSegmentedControl,
   FormSelect,
 } from './choiceFields';
+export { FormDialog } from './FormDialog';
 export { FormSubmitButton } from './FormSubmitButton';
 export { FormTextField } from './FormTextField';
 export { useFormField } from './useFormField';

@@ -21,7 +21,7 @@ export interface DecisionDialogProps {
 
 /** The frame that ConfirmDialog and ReasonDialog share: a message, an error and two buttons. */
 export function DecisionDialog(
-  props: DecisionDialogProps & { onConfirm: () => void; confirmDisabled?: boolean },
+  props: DecisionDialogProps & { onConfirm: () => void; confirmDisabled?: boolean; hasChanges?: boolean },
 ) {
   const { title, message, confirmLabel, cancelLabel, destructive, loading, error, onClose, children } = props;
   const t = useCommonText();
@@ -47,7 +47,7 @@ export function DecisionDialog(
   );
 
   return (
-    <Dialog visible title={title} onClose={onClose} footer={footer}>
+    <Dialog visible title={title} onClose={onClose} hasChanges={props.hasChanges} footer={footer}>
       {message ? <Text tone="secondary">{message}</Text> : null}
       {children}
     </Dialog>

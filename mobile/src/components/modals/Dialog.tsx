@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n';
 import { createStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
+import { Banner } from '../feedback/Banner';
 import { dismissKeyboard, KeyboardSafeView } from '../layout/keyboard';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
@@ -11,29 +12,30 @@ import { DialogScrollView } from './DialogScrollView';
 import { ModalRoot } from './ModalRoot';
 
 interface DialogProps {
-  visible: boolean;
   title: string;
   onClose: () => void;
+  /** The user has typed something, so closing asks first. */
+  hasChanges?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-/** A bottom sheet on a phone and a centred dialog on a wide screen. */
-export function Dialog({ visible, title, onClose, footer, children }: DialogProps) {
+function OpenDialog({ title, onClose, hasChanges, footer, children }: DialogProps) {
   const t = useCommonText();
   const styles = useStyles();
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  if (!visible) return null;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
 
   /** An iPhone's number pad has no key that closes it, so a press outside must not discard the input. */
   function handleBackdropPress() {
-    if (!dismissKeyboard()) onClose();
+    if (!dismissKeyboard()) requestClose();
   }
 
   return (
-    <ModalRoot label={title} onClose={onClose}>
+    <ModalRoot label={title} onClose={requestClose}>
       <View
         testID="dialog-backdrop"
         onStartShouldSetResponder={() => true}
@@ -48,13 +50,20 @@ export function Dialog({ visible, title, onClose, footer, children }: DialogProp
             <Text role="heading" aria-level={2} variant="heading" flex>
               {title}
             </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
+            <IconButton icon="close" label={t('close')} onPress={requestClose} />
           </Row>
           <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
             {children}
           </DialogScrollView>
-          {footer ? (
+          {footer || isConfirmingDiscard ? (
             <Stack gap="sm" style={styles.footer}>
+              {hasChanges && isConfirmingDiscard && (
+                <Banner
+                  tone="warning"
+                  message={t('discard.message')}
+                  action={{ label: t('discard.confirm'), onPress: onClose }}
+                />
+              )}
               {footer}
             </Stack>
           ) : null}
@@ -62,6 +71,11 @@ export function Dialog({ visible, title, onClose, footer, children }: DialogProp
       </KeyboardSafeView>
     </ModalRoot>
   );
+}
+
+/** A bottom sheet on a phone and a centred dialog on a wide screen. */
+export function Dialog({ visible, ...dialogProps }: DialogProps & { visible: boolean }) {
+  return visible ? <OpenDialog {...dialogProps} /> : null;
 }
 
 const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({

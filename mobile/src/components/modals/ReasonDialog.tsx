@@ -37,7 +37,12 @@ function OpenReasonDialog({
   }
 
   return (
-    <DecisionDialog {...dialogProps} destructive={destructive} onConfirm={submitReason}>
+    <DecisionDialog
+      {...dialogProps}
+      destructive={destructive}
+      hasChanges={isFreeText && Boolean(reason)}
+      onConfirm={submitReason}
+    >
       {children}
       {reasons.length > 0 && (
         <RadioGroup

@@ -1,10 +1,14 @@
 import { cannedReplySchema, type CannedReplyInput } from '@nahar/shared/chat/schemas';
 import type { CannedReply } from '@nahar/shared/chat/types';
 import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
 import { useSaveCannedReplyMutation, type AgentScope } from '../../../api/chatApi';
-import { Banner, Dialog, showToast } from '../../../components';
-import { FormSubmitButton, FormTextField, useSubmitErrorHandler } from '../../../components/forms';
+import { showToast } from '../../../components';
+import {
+  FormDialog,
+  FormSubmitButton,
+  FormTextField,
+  useSubmitErrorHandler,
+} from '../../../components/forms';
 import { useCommonText } from '../../../i18n';
 import { useCannedRepliesText } from '../../../i18n/cannedReplies';
 
@@ -20,7 +24,6 @@ export function CannedReplyDialog({ storeId, reply, onClose }: CannedReplyDialog
   const t = useCannedRepliesText();
   const [saveCannedReply] = useSaveCannedReplyMutation();
   const handleSubmitError = useSubmitErrorHandler();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const form = useFormik<CannedReplyInput>({
     initialValues: { question, answer, keywords },
@@ -33,31 +36,18 @@ export function CannedReplyDialog({ storeId, reply, onClose }: CannedReplyDialog
     },
   });
 
-  const footer = (
-    <>
-      {isConfirmingDiscard && (
-        <Banner
-          tone="warning"
-          message={common('discard.message')}
-          action={{ label: common('discard.confirm'), onPress: onClose }}
-        />
-      )}
-      <FormSubmitButton label={common('save')} />
-    </>
-  );
-
   return (
     <FormikProvider value={form}>
-      <Dialog
-        visible
+      <FormDialog
         title={t(replyId ? 'editTitle' : 'add')}
-        footer={footer}
-        onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+        footer={<FormSubmitButton label={common('save')} />}
+
+        onClose={onClose}
       >
         <FormTextField name="question" label={t('question')} />
         <FormTextField name="answer" label={t('answer')} multiline numberOfLines={6} />
         <FormTextField name="keywords" label={t('keywords')} hint={t('keywordsHint')} optional />
-      </Dialog>
+      </FormDialog>
     </FormikProvider>
   );
 }

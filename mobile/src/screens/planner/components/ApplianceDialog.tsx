@@ -2,8 +2,8 @@ import { UNIT_LABELS } from '@nahar/shared/catalogue/labels';
 import { APPLIANCE_PROFILES, type Appliance } from '@nahar/shared/planner/appliances';
 import { applianceSchema } from '@nahar/shared/planner/schemas';
 import { Formik } from 'formik';
-import { Banner, Button, Dialog, Row } from '../../../components';
-import { FormSubmitButton, FormTextField } from '../../../components/forms';
+import { Banner, Button, Row } from '../../../components';
+import { FormDialog, FormSubmitButton, FormTextField } from '../../../components/forms';
 import { useCommonText, useFormat } from '../../../i18n';
 import { usePlannerText } from '../../../i18n/planner';
 
@@ -33,7 +33,7 @@ export function ApplianceDialog({ appliance, onSave, onRemove, onClose }: Applia
       validationSchema={applianceSchema}
       onSubmit={(values) => onSave(applianceSchema.cast(values))}
     >
-      <Dialog visible title={t(`appliances.names.${appliance.kind}`)} footer={footer} onClose={onClose}>
+      <FormDialog title={t(`appliances.names.${appliance.kind}`)} footer={footer} onClose={onClose}>
         <FormTextField
           name="watts"
           kind="integer"
@@ -56,7 +56,7 @@ export function ApplianceDialog({ appliance, onSave, onRemove, onClose }: Applia
         {APPLIANCE_PROFILES[appliance.kind].dutyCycle < 1 && (
           <Banner message={t('appliances.thermostatHint')} />
         )}
-      </Dialog>
+      </FormDialog>
     </Formik>
   );
 }

@@ -3,8 +3,8 @@ import { ASSUMPTION_KEYS, DEFAULT_ASSUMPTIONS } from '@nahar/shared/planner/assu
 import { assumptionsSchema } from '@nahar/shared/planner/schemas';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
-import { Button, Dialog, Row, Text } from '../../../components';
-import { FormSubmitButton, FormTextField } from '../../../components/forms';
+import { Button, Row, Text } from '../../../components';
+import { FormDialog, FormSubmitButton, FormTextField } from '../../../components/forms';
 import { useCommonText, useFormat } from '../../../i18n';
 import { usePlannerText } from '../../../i18n/planner';
 import { formatPercent } from '../format';
@@ -35,7 +35,7 @@ function AssumptionsDialog({ onClose }: { onClose: () => void }) {
 
   return (
     <FormikProvider value={formik}>
-      <Dialog visible title={t('assumptions.title')} footer={footer} onClose={onClose}>
+      <FormDialog title={t('assumptions.title')} footer={footer} onClose={onClose}>
         {ASSUMPTION_KEYS.map((key) => (
           <FormTextField
             key={key}
@@ -46,7 +46,7 @@ function AssumptionsDialog({ onClose }: { onClose: () => void }) {
             suffix={format.localized(key === 'acVolts' ? UNIT_LABELS.volt : UNIT_LABELS.percent)}
           />
         ))}
-      </Dialog>
+      </FormDialog>
     </FormikProvider>
   );
 }

@@ -2,8 +2,8 @@ import { addDays, getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
 import { shipmentSchema, type MoveOrderInput } from '@nahar/shared/orders/schemas';
 import type { Order } from '@nahar/shared/orders/types';
 import { Formik } from 'formik';
-import { Chip, ChipRow, Dialog, Field, Text } from '../../../../components';
-import { FormSubmitButton, FormTextField, useFormField } from '../../../../components/forms';
+import { Chip, ChipRow, Field, Text } from '../../../../components';
+import { FormDialog, FormSubmitButton, FormTextField, useFormField } from '../../../../components/forms';
 import { useFormat } from '../../../../i18n';
 import { useStoreOrdersText } from '../../../../i18n/storeOrders';
 
@@ -47,8 +47,7 @@ export function ShipmentDialog({ order, onMove, onClose }: MoveDialogProps) {
       validationSchema={shipmentSchema}
       onSubmit={(values) => onMove({ ...shipmentSchema.cast(values), status: 'shipped' })}
     >
-      <Dialog
-        visible
+      <FormDialog
         title={t('shipped.title', { number: order.number })}
         footer={<FormSubmitButton icon="truck-fast-outline" label={t('shipped.confirm')} />}
         onClose={onClose}
@@ -63,7 +62,7 @@ export function ShipmentDialog({ order, onMove, onClose }: MoveDialogProps) {
           autoComplete="off"
         />
         <ExpectedDayField estimatedDay={estimatedDay} />
-      </Dialog>
+      </FormDialog>
     </Formik>
   );
 }

@@ -3,8 +3,8 @@ import type { StoreProduct } from '@nahar/shared/catalogue/types';
 import { parseIqd } from '@nahar/shared/money/iqd';
 import { Formik, type FormikHelpers } from 'formik';
 import { useState } from 'react';
-import { Dialog, IconButton, Row, Stack, Text } from '../../../../components';
-import { FormSubmitButton, FormTextField } from '../../../../components/forms';
+import { IconButton, Row, Stack, Text } from '../../../../components';
+import { FormDialog, FormSubmitButton, FormTextField } from '../../../../components/forms';
 import { useCommonText } from '../../../../i18n';
 import { useStoreProductsText } from '../../../../i18n/storeProducts';
 import { useIsWide } from '../../../../theme';
@@ -87,18 +87,13 @@ export function QuickEditor({ product, field, onClose }: QuickEditorProps) {
             {priceDialog}
           </Stack>
         ) : (
-          <Dialog
-            visible
-            title={label}
-            onClose={onClose}
-            footer={<FormSubmitButton label={common('save')} />}
-          >
+          <FormDialog title={label} onClose={onClose} footer={<FormSubmitButton label={common('save')} />}>
             <Text tone="secondary" userText>
               {product.title}
             </Text>
             {input}
             {priceDialog}
-          </Dialog>
+          </FormDialog>
         );
       }}
     </Formik>

@@ -4,9 +4,10 @@ import { STORE_PERMISSIONS, type StaffMember, type StorePermissions } from '@nah
 import { isolateText } from '@nahar/shared/text/bidi';
 import { Formik, type FormikHelpers } from 'formik';
 import { useInviteStaffMutation, useUpdateStaffMutation } from '../../../../api/storesApi';
-import { Banner, Dialog, Field, showToast, Stack } from '../../../../components';
+import { Banner, Field, showToast, Stack } from '../../../../components';
 import {
   FormCheckbox,
+  FormDialog,
   FormSubmitButton,
   FormTextField,
   useFormField,
@@ -71,8 +72,7 @@ export function StaffFormDialog({ member, onClose }: { member?: StaffMember; onC
       validationSchema={member ? updateStaffSchema : inviteStaffSchema}
       onSubmit={saveMember}
     >
-      <Dialog
-        visible
+      <FormDialog
         title={member ? t('edit.title', { name: isolateText(getMemberName(member)) }) : t('invite.title')}
         footer={<FormSubmitButton label={member ? common('save') : t('invite.submit')} />}
         onClose={onClose}
@@ -88,7 +88,7 @@ export function StaffFormDialog({ member, onClose }: { member?: StaffMember; onC
         )}
         <PermissionFields />
         {member && <FormTextField name="reason" optional label={common('reason')} hint={t('reasonHint')} />}
-      </Dialog>
+      </FormDialog>
     </Formik>
   );
 }
