@@ -6,8 +6,8 @@ export const useChatText = defineTranslations('chat', {
     subtitle: 'With stores and Nahar support',
     conversation: 'Chat',
     supportHint: 'Instant answers to common questions',
-    ownPreview: 'You: {{text}}',
-    draftPreview: 'Draft: {{text}}',
+    ownPrefix: 'You:',
+    draftPrefix: 'Draft:',
     empty: {
       title: 'No chats with stores yet',
       message: 'Ask a store about a price, a warranty or delivery from its page or any of its products.',
@@ -65,8 +65,8 @@ export const useChatText = defineTranslations('chat', {
     subtitle: 'مع المتاجر ودعم نهار',
     conversation: 'المحادثة',
     supportHint: 'أجوبة فورية عن الأسئلة الشائعة',
-    ownPreview: 'أنت: {{text}}',
-    draftPreview: 'مسودة: {{text}}',
+    ownPrefix: 'أنت:',
+    draftPrefix: 'مسودة:',
     empty: {
       title: 'لم تراسل أي متجر بعد',
       message: 'اسأل المتجر عن السعر أو الضمان أو التوصيل من صفحته أو من صفحة أي منتج.',

@@ -50,10 +50,13 @@ export function TextField(props: TextFieldProps) {
   // Android treats a right-aligned single line as scrollable, so a drag that starts on it cannot scroll the form.
   const needsFocusOverlay = Platform.OS === 'android' && isRtl && !inputProps.multiline && !isFocused;
 
+  const writingDirection = ltr ? 'ltr' : (getTextDirection(inputProps.value ?? '') ?? direction);
+  // A paragraph aligns with its own language, and a single line with its label.
+  const isRightAligned = inputProps.multiline ? writingDirection === 'rtl' : isRtl;
   // Unlike Text, TextInput takes a physical `textAlign` on every platform.
   const directionStyle: TextStyle = {
-    textAlign: isRtl ? 'right' : 'left',
-    writingDirection: ltr ? 'ltr' : (getTextDirection(inputProps.value ?? '') ?? direction),
+    textAlign: isRightAligned ? 'right' : 'left',
+    writingDirection,
     // Android ignores `writingDirection` and orders digit groups by the view's layout direction.
     ...(ltr && Platform.OS === 'android' && { direction: 'ltr' }),
   };

@@ -2,7 +2,6 @@ import { getCounterpartName, getCounterpartStore } from '@nahar/shared/chat/coun
 import { describeMessage } from '@nahar/shared/chat/describe-message';
 import type { Conversation } from '@nahar/shared/chat/types';
 import { getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
-import { isolateText } from '@nahar/shared/text/bidi';
 import { Badge, Card, CountBadge, Row, Stack, Text, VerifiedBadge } from '../../../components';
 import { useFormat, useLanguage } from '../../../i18n';
 import { useChatText } from '../../../i18n/chat';
@@ -25,16 +24,17 @@ export function ConversationRow({ conversation, selected, onPress }: Conversatio
   const { draft } = useDraft(conversation.id);
   const isUnread = unreadCount > 0;
 
-  function getPreview(): string {
-    if (draft.trim() && !isUnread && !selected) return t('draftPreview', { text: isolateText(draft) });
+  function getPreview(): { prefix?: string; text: string } {
+    if (draft.trim() && !isUnread && !selected) return { prefix: t('draftPrefix'), text: draft };
     const text = lastMessage ? describeMessage(lastMessage, language) : '';
-    return lastMessage?.side === side ? t('ownPreview', { text: isolateText(text) }) : text;
+    return lastMessage?.side === side ? { prefix: t('ownPrefix'), text } : { text };
   }
 
   function formatTimestamp(instant: string): string {
     return getBaghdadDay(instant) === getBaghdadDay() ? format.time(instant) : format.relativeDay(instant);
   }
 
+  const preview = getPreview();
   return (
     <Card highlighted={selected} onPress={onPress}>
       <Row gap="md">
@@ -54,15 +54,22 @@ export function ConversationRow({ conversation, selected, onPress }: Conversatio
             ) : null}
           </Row>
           <Row>
-            <Text
-              flex
-              variant={isUnread ? 'label' : 'small'}
-              tone={isUnread ? 'text' : 'muted'}
-              numberOfLines={1}
-              userText
-            >
-              {getPreview()}
-            </Text>
+            <Row flex gap="xs">
+              {preview.prefix ? (
+                <Text variant="small" tone="muted">
+                  {preview.prefix}
+                </Text>
+              ) : null}
+              <Text
+                flex
+                variant={isUnread ? 'label' : 'small'}
+                tone={isUnread ? 'text' : 'muted'}
+                numberOfLines={1}
+                userText
+              >
+                {preview.text}
+              </Text>
+            </Row>
             <CountBadge count={unreadCount} />
           </Row>
           {side === 'agent' && unanswered && <Badge label={t('agent.unanswered')} tone="warning" dot />}

@@ -74,7 +74,7 @@ function KitLineRow({ line, label, showStore }: { line: KitLine; label: string; 
           {format.number(line.totalIqd)}
         </Text>
       </Row>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted" numberOfLines={1} userText>
         {details.map(isolateText).join(' · ')}
       </Text>
     </Pressable>

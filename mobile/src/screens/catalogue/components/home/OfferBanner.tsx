@@ -1,7 +1,6 @@
 import { getEffectivePrice, getSaving } from '@nahar/shared/catalogue/price';
 import type { ProductCard } from '@nahar/shared/catalogue/types';
-import { isolateText } from '@nahar/shared/text/bidi';
-import { Price, Text } from '../../../../components';
+import { Price, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
@@ -30,12 +29,14 @@ export function OfferBanner({ offer, colorIndex }: { offer: ProductCard; colorIn
         size={offer.priceIqd < LONG_PRICE_IQD ? 'title' : 'body'}
         tone="white"
       />
-      <Text variant="caption" tone="white" numberOfLines={1}>
+      <Row>
         <Text variant="caption" tone="white" strikethrough>
           {format.number(offer.priceIqd)}
         </Text>
-        {` · ${isolateText(offer.store.name)}`}
-      </Text>
+        <Text flex variant="caption" tone="white" numberOfLines={1} userText>
+          {offer.store.name}
+        </Text>
+      </Row>
     </HomeBanner>
   );
 }
