@@ -26,5 +26,7 @@ export const SIZES = {
   dialog: 520,
   narrowContent: 720,
   wideContent: 1200,
+  /** Below this window width, a header drops optional parts so that a name is not truncated. */
+  smallPhoneBreakpoint: 360,
   wideBreakpoint: 900,
 };

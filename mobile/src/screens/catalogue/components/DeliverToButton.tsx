@@ -1,4 +1,6 @@
+import { SIZES } from '@nahar/shared/tokens/metrics';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Dialog, Icon, Pressable, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { useCatalogueText } from '../../../i18n/catalogue';
@@ -15,15 +17,20 @@ export function DeliverToButton() {
   const governorate = useAppSelector(selectGovernorate);
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
+  const { width } = useWindowDimensions();
+
+  function getLabel(): string {
+    if (!governorate) return t('home.chooseGovernorate');
+    const name = format.governorate(governorate);
+    return width < SIZES.smallPhoneBreakpoint ? name : t('home.deliverTo', { governorate: name });
+  }
 
   return (
     <>
       <Pressable onPress={() => setIsOpen(true)} style={styles.button}>
         <Icon name="map-marker" size={16} tone="accent" />
         <Text variant="caption" weight="medium" tone="accent" numberOfLines={1}>
-          {governorate
-            ? t('home.deliverTo', { governorate: format.governorate(governorate) })
-            : t('home.chooseGovernorate')}
+          {getLabel()}
         </Text>
         <Icon name="chevron-down" size={16} tone="accent" />
       </Pressable>

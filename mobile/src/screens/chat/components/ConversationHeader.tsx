@@ -1,5 +1,6 @@
 import { getCounterpartName, getCounterpartStore } from '@nahar/shared/chat/counterpart';
 import type { Conversation } from '@nahar/shared/chat/types';
+import { SIZES } from '@nahar/shared/tokens/metrics';
 import { useWindowDimensions } from 'react-native';
 import { Header, IconButton, Pressable, VerifiedBadge } from '../../../components';
 import { useCommonText, useLanguage } from '../../../i18n';
@@ -11,15 +12,12 @@ import { ConversationAvatar } from './ConversationAvatar';
 import { CounterpartStatus } from './CounterpartStatus';
 import { OrdersButton } from './OrdersPanel';
 
-/** On a narrower phone the avatar would cut the name short. */
-const MIN_WIDTH_FOR_AVATAR = 360;
-
 export function ConversationHeader({ conversation }: { conversation: Conversation }) {
   const common = useCommonText();
   const t = useChatText();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = useWindowDimensions().width >= SIZES.smallPhoneBreakpoint;
   const { sizes } = useTheme();
   const store = getCounterpartStore(conversation);
   const contactPhone = store?.contactPhone;
