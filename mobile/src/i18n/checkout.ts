@@ -12,7 +12,7 @@ export const useCheckoutText = defineTranslations('checkout', {
     notePlaceholder: 'For example: call before you arrive',
     cashOnDelivery: 'Cash on delivery',
     payment_one: 'You pay nothing now. Pay the driver when your order arrives.',
-    payment_other: '{{count}} orders will arrive, and you pay each store when its order does.',
+    payment_other: '{{count}} orders will arrive separately. Pay for each when it arrives.',
     placeOrders_one: 'Place order',
     placeOrders_other: 'Place {{count}} orders',
     feeChanged: 'The delivery fee changed from {{previous}} to {{current}}.',
@@ -68,7 +68,7 @@ export const useCheckoutText = defineTranslations('checkout', {
     contactSupport: 'راسل الدعم',
     unanswered: { title: 'لم يصلنا رد على طلبك', message: 'أعد المحاولة باطمئنان: لن يتكرر الطلب.' },
     placed: {
-      title: 'أُرسلت طلباتك',
+      title: 'تم إرسال طلباتك',
       message: 'كل متجر يؤكد طلبه ويوصّله بنفسه. سنخبرك عند كل خطوة.',
       continueShopping: 'تابع التسوّق',
     },

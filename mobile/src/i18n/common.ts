@@ -79,9 +79,9 @@ export const useCommonText = defineTranslations('common', {
     reason: 'السبب',
     total: 'المجموع',
     discard: {
-      title: 'هل تريد ترك التعديلات؟',
+      title: 'هل تريد تجاهل التعديلات؟',
       message: 'ما كتبته لم يُحفظ بعد.',
-      confirm: 'اترك التعديلات',
+      confirm: 'تجاهل التعديلات',
       cancel: 'أكمل التعديل',
     },
     days_zero: '0 يوم',
