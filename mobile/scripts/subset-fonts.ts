@@ -19,12 +19,30 @@ const TEXT_CODE_POINTS = TEXT_CODE_POINT_RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, offset) => first + offset),
 );
 
+/** The OpenType features of these fonts that a browser applies by default. The app enables no other. */
+const LAYOUT_FEATURES = [
+  'calt',
+  'ccmp',
+  'fina',
+  'init',
+  'kern',
+  'liga',
+  'locl',
+  'mark',
+  'medi',
+  'mkmk',
+  'rlig',
+];
+
 /** Replaces a TrueType file with a WOFF2 subset, named by its own hash because assets are cached as immutable. */
 async function writeSubset(fontPath: string): Promise<{ oldName: string; newName: string }> {
   const oldName = path.basename(fontPath);
   const codePoints = oldName.startsWith(ICON_FONT_PREFIX) ? Object.values(ICON_GLYPHS) : TEXT_CODE_POINTS;
   const subset = await subsetFont(await readFile(fontPath), String.fromCodePoint(...codePoints), {
     targetFormat: 'woff2',
+    keepFeatures: LAYOUT_FEATURES,
+    // Hinting is a quarter of each file, and high-density screens do not need it.
+    noHinting: true,
   });
   const newName = `${oldName.split('.')[0]}.${createHash('md5').update(subset).digest('hex')}.woff2`;
   await writeFile(path.join(path.dirname(fontPath), newName), subset);
