@@ -1,3 +1,5 @@
+// Must be the first import: it starts downloads that overlap the evaluation of the others.
+import './preloadAssets';
 import * as SplashScreen from 'expo-splash-screen';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';

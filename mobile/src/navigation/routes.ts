@@ -38,3 +38,10 @@ export const STACK_ROUTES = ROUTES.filter(({ name }) => !isTabName(name));
 export function findRoute(name: string | undefined): RouteDefinition | undefined {
   return ROUTES.find((route) => route.name === name);
 }
+
+/** Loads the area of the route `name` before it opens. The screen retries and reports a failed download. */
+export function preloadRoute(name: string): void {
+  findRoute(name)
+    ?.loadArea()
+    .catch(() => undefined);
+}

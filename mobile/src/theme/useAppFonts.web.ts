@@ -1,16 +1,4 @@
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import { FontDisplay, useFonts, type FontSource } from 'expo-font';
-import { ICON_FONT_FAMILY, TEXT_FONT_ASSETS } from './fonts';
-
-const FONT_SOURCES: Record<string, FontSource> = {
-  ...Object.fromEntries(
-    Object.entries(TEXT_FONT_ASSETS).map(([family, uri]) => [family, { uri, display: FontDisplay.SWAP }]),
-  ),
-  [ICON_FONT_FAMILY]: { uri: iconFont, display: FontDisplay.BLOCK },
-};
-
-/** Starts the font downloads. The first render does not wait for them. */
+/** The first render does not wait for the downloads that `loadWebFonts` starts. */
 export function useAppFonts(): boolean {
-  useFonts(FONT_SOURCES);
   return true;
 }

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { findRoute } from '../../navigation/routes';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasProfile, selectIsSignedIn } from '../../store/sessionSlice';
@@ -7,6 +6,7 @@ import { CodeStep } from './components/CodeStep';
 import { PhoneStep } from './components/PhoneStep';
 import { ProfileStep } from './components/ProfileStep';
 import { SignInLayout } from './components/SignInLayout';
+import { usePrefetchOffers } from './hooks/usePrefetchOffers';
 import type { SentCode } from './hooks/useSendCode';
 
 /** Also rendered in place of a protected screen, which then appears by itself once the profile is complete. */
@@ -15,13 +15,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const hasProfile = useAppSelector(selectHasProfile);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [isEditingPhone, setIsEditingPhone] = useState(true);
-
-  useEffect(() => {
-    // Home usually comes next, and reports a failed download itself.
-    findRoute('Home')
-      ?.loadArea()
-      .catch(() => undefined);
-  }, []);
+  usePrefetchOffers();
 
   useEffect(() => {
     if (hasProfile && route.name === 'SignIn') navigation.goBack();
