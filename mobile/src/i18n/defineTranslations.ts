@@ -16,7 +16,11 @@ void i18n.init({
 });
 
 function createTranslator(namespace: string, language: Language) {
-  return (key: string, params: TranslationParams = {}): string => {
+  // Most calls have no parameters, and a lookup in i18next is slow enough to show in a screen's render time.
+  const staticTexts: Record<string, string> = {};
+
+  return (key: string, params?: TranslationParams): string => {
+    if (!params) return (staticTexts[key] ??= i18n.t(key, { lng: language, ns: namespace }));
     const count = typeof params.count === 'number' ? params.count : undefined;
     const replace = count === undefined ? params : { ...params, count: formatNumber(count, 2) };
     return i18n.t(key, { lng: language, ns: namespace, count, replace });

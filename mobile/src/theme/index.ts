@@ -1,4 +1,5 @@
 export { createStyles } from './createStyles';
+export { createStyleVariants } from './createStyleVariants';
 export { DirectionView, useDirection } from './direction';
 export type { Theme, Tone } from './themes';
 export { ThemeProvider, useTheme } from './ThemeProvider';

@@ -1,28 +1,11 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform } from 'react-native';
 import { useCommonText } from '../../i18n';
 import { useTheme } from '../../theme';
 import { Stack } from '../layout/Stack';
-
-const PULSE_CONFIG = { duration: 800, useNativeDriver: Platform.OS !== 'web', isInteraction: false };
+import { PulsingView } from './PulsingView';
 
 export function Skeleton({ height }: { height: number }) {
-  const theme = useTheme();
-  const [opacity] = useState(() => new Animated.Value(0.9));
-
-  useEffect(() => {
-    const pulse = Animated.loop(
-      Animated.sequence([
-        Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 0.4 }),
-        Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 0.9 }),
-      ]),
-    );
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
-
-  const shape = { height, borderRadius: theme.radius.lg, backgroundColor: theme.colors.divider };
-  return <Animated.View style={[shape, { opacity }]} />;
+  const { colors, radius } = useTheme();
+  return <PulsingView style={{ height, borderRadius: radius.lg, backgroundColor: colors.divider }} />;
 }
 
 export function SkeletonList({ count = 4, height = 88 }: { count?: number; height?: number }) {

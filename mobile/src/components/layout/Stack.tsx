@@ -1,27 +1,27 @@
 import type { SpacingName } from '@nahar/shared/tokens/metrics';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GAP_STYLES, PADDING_STYLES } from './spacingStyles';
 
-const ALIGN_ITEMS = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  stretch: 'stretch',
-  baseline: 'baseline',
-} as const;
+const ALIGN_STYLES = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
-const JUSTIFY_CONTENT = {
-  start: 'flex-start',
-  center: 'center',
-  end: 'flex-end',
-  between: 'space-between',
-} as const;
+const JUSTIFY_STYLES = StyleSheet.create({
+  start: { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  end: { justifyContent: 'flex-end' },
+  between: { justifyContent: 'space-between' },
+});
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
   padding?: SpacingName;
-  align?: keyof typeof ALIGN_ITEMS;
-  justify?: keyof typeof JUSTIFY_CONTENT;
+  align?: keyof typeof ALIGN_STYLES;
+  justify?: keyof typeof JUSTIFY_STYLES;
   flex?: boolean;
 }
 
@@ -34,11 +34,7 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps) {
-  const layoutStyle: ViewStyle = {
-    alignItems: align && ALIGN_ITEMS[align],
-    justifyContent: justify && JUSTIFY_CONTENT[justify],
-    flex: flex ? 1 : undefined,
-  };
+  const layoutStyle = [align && ALIGN_STYLES[align], justify && JUSTIFY_STYLES[justify], flex && styles.flex];
   return <View {...viewProps} style={[GAP_STYLES[gap], PADDING_STYLES[padding], layoutStyle, style]} />;
 }
 
@@ -49,6 +45,11 @@ export function Row({
   style,
   ...stackProps
 }: StackProps & { wrap?: boolean }) {
-  const rowStyle: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined };
-  return <Stack gap={gap} align={align} {...stackProps} style={[rowStyle, style]} />;
+  return <Stack gap={gap} align={align} {...stackProps} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const styles = StyleSheet.create({
+  flex: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

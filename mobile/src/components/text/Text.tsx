@@ -1,13 +1,10 @@
 import { getTextDirection } from '@nahar/shared/text/bidi';
+import { COLORS } from '@nahar/shared/tokens/colors';
 import { FONT_SIZE, LINE_HEIGHT_RATIO } from '@nahar/shared/tokens/metrics';
 import { createContext, useContext } from 'react';
-import {
-  Platform,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
-import { useDirection, useTheme, type Theme, type Tone } from '../../theme';
+import { Platform, StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStyleVariants, useDirection, useTheme, type Theme, type Tone } from '../../theme';
+import { FONT_FAMILIES } from '../../theme/fonts';
 import { applyWritingDirection } from './applyWritingDirection';
 import { isolateLtrRuns } from './isolateLtrRuns';
 
@@ -26,6 +23,16 @@ const VARIANTS = {
   display: { fontSize: FONT_SIZE.display, weight: 'bold' },
 } satisfies Record<string, { fontSize: number; weight: Weight }>;
 
+const SIZE_STYLES = createStyleVariants(VARIANTS, ({ fontSize }) => ({ fontSize }));
+const LINE_HEIGHT_STYLES = createStyleVariants(VARIANTS, ({ fontSize }) => ({
+  lineHeight: fontSize * LINE_HEIGHT_RATIO,
+}));
+const WEIGHT_STYLES = createStyleVariants(FONT_FAMILIES, (fontFamily) => ({ fontFamily }));
+const COLOR_STYLES = {
+  dark: createStyleVariants(COLORS.dark, (color) => ({ color })),
+  light: createStyleVariants(COLORS.light, (color) => ({ color })),
+};
+
 export type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {
@@ -43,7 +50,7 @@ export interface TextProps extends NativeTextProps {
 const IsNestedContext = createContext(false);
 
 /** iOS and Android mirror `textAlign` in a right-to-left layout; a browser does not. */
-function getTextAlign(align: Alignment, isRtl: boolean): TextStyle['textAlign'] {
+function getTextAlign(align: Alignment, isRtl: boolean): 'left' | 'center' | 'right' {
   if (align === 'center') return align;
   const startsAtRight = isRtl && Platform.OS === 'web';
   return (align === 'start') === startsAtRight ? 'right' : 'left';
@@ -62,24 +69,24 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
-  const { colors, fonts } = useTheme();
+  const { scheme } = useTheme();
   const { direction, isRtl } = useDirection();
-  const { fontSize, weight: defaultWeight } = VARIANTS[variant];
   const typedText = userText && typeof children === 'string' ? children : '';
   const writingDirection = ltr ? 'ltr' : (getTextDirection(typedText) ?? direction);
   // Android gives a whole line the height of its last span, which would clip larger text before that span.
   const inheritsLineHeight = useContext(IsNestedContext) && Platform.OS !== 'web';
 
-  const textStyle: TextStyle = {
-    color: colors[tone],
-    fontFamily: fonts[weight ?? defaultWeight],
-    fontSize,
-    lineHeight: inheritsLineHeight ? undefined : fontSize * LINE_HEIGHT_RATIO,
-    textAlign: getTextAlign(align, isRtl),
-    writingDirection,
-    textDecorationLine: strikethrough ? 'line-through' : undefined,
-    ...(flex ? { flex: 1 } : { flexShrink: 1 }),
-  };
+  const textStyle = [
+    COLOR_STYLES[scheme][tone],
+    WEIGHT_STYLES[weight ?? VARIANTS[variant].weight],
+    SIZE_STYLES[variant],
+    !inheritsLineHeight && LINE_HEIGHT_STYLES[variant],
+    styles[getTextAlign(align, isRtl)],
+    styles[writingDirection],
+    strikethrough && styles.strikethrough,
+    flex ? styles.flex : styles.shrink,
+    style,
+  ];
 
   function renderContent() {
     if (typeof children !== 'string') return <IsNestedContext value>{children}</IsNestedContext>;
@@ -88,8 +95,19 @@ export function Text({
   }
 
   return (
-    <NativeText maxFontSizeMultiplier={2} {...textProps} style={[textStyle, style]}>
+    <NativeText maxFontSizeMultiplier={2} {...textProps} style={textStyle}>
       {renderContent()}
     </NativeText>
   );
 }
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+  strikethrough: { textDecorationLine: 'line-through' },
+  flex: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});
