@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { hideActionToast } from '../components';
 import { SidebarLayout } from '../components/navigation/SidebarLayout';
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
@@ -14,6 +14,7 @@ import { useCommonText } from '../i18n';
 import { useAppSelector } from '../store/hooks';
 import { selectStartsOnSignIn } from '../store/sessionSlice';
 import { useDirection, useNavigationTheme } from '../theme';
+import { STACK_PRESENTATION } from './hiddenScreen';
 import { createLinking } from './linking';
 import { MarketSidebar } from './MarketSidebar';
 import { navigationRef, openTab } from './navigationRef';
@@ -36,8 +37,13 @@ function handleUnhandledAction(action: NavigationAction) {
   openTab(findFocusedDefinition(navigationRef.getRootState())?.tab ?? 'Home');
 }
 
-function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
+/** Memoised, so that a navigation does not run the listeners' hooks again. */
+const BackgroundSync = memo(function BackgroundSync() {
   useBackgroundSync();
+  return null;
+});
+
+function RootLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
   const definition = findFocusedDefinition(state);
   const routeKey = state.routes[state.index]?.key;
   useEffect(() => hideActionToast(), [routeKey, definition]);
@@ -45,6 +51,7 @@ function RootLayout({ state, children }: { state: NavigationState; children: Rea
   return (
     <SidebarLayout sidebar={!definition?.fullWindow && <MarketSidebar activeTab={definition?.tab} />}>
       {children}
+      <BackgroundSync />
     </SidebarLayout>
   );
 }
@@ -72,7 +79,7 @@ export function RootNavigator() {
     >
       <RootStack.Navigator
         initialRouteName={startsOnSignIn ? 'SignIn' : 'Tabs'}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
         screenLayout={renderScreenLayout}
         layout={({ state, children }) => <RootLayout state={state}>{children}</RootLayout>}
       >

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { HIDDEN_SCREEN_STYLE } from './hiddenScreen';
 import { ScreenError } from './ScreenError';
 
 class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
@@ -17,10 +18,9 @@ class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: un
   }
 }
 
-/** In a browser, a tab that was left stays behind the current one, where the keyboard would reach it. */
 function ScreenVisibility({ children }: { children: ReactNode }) {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[styles.screen, isHidden && styles.hidden]}>{children}</View>;
+  const isFocused = useIsFocused();
+  return <View style={[styles.screen, !isFocused && HIDDEN_SCREEN_STYLE]}>{children}</View>;
 }
 
 /** A navigator's `screenLayout`: confines a rendering error to its screen. */
@@ -32,4 +32,4 @@ export function renderScreenLayout({ children }: { children: ReactElement }): Re
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { visibility: 'hidden' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });
