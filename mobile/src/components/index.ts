@@ -31,6 +31,7 @@ export { Select } from './inputs/Select';
 export { StarsInput } from './inputs/StarsInput';
 export { TextField } from './inputs/TextField';
 export { Checkbox, Switch } from './inputs/toggles';
+export { DeferredContent } from './layout/DeferredContent';
 export { Divider } from './layout/Divider';
 export { Footer } from './layout/Footer';
 export { Grid } from './layout/Grid';

@@ -1,10 +1,12 @@
 import { SPACING } from '@nahar/shared/tokens/metrics';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { FlatGrid, type FlatGridProps } from 'react-native-super-grid';
 import { useLayoutWidth } from '../layout/useLayoutWidth';
 
 const GAP = SPACING.md;
 const CONTENT_PADDING = SPACING.lg - GAP;
+/** Lets a browser move a row without repainting its items, as when the header grows. */
+const ROW_CONTAINMENT = Platform.select({ web: { contain: 'content' } as ViewStyle });
 
 /** A virtualised grid whose items line up with the screen's padding in both directions. */
 export function VirtualGrid<Item>(props: FlatGridProps<Item>) {
@@ -30,6 +32,6 @@ const styles = StyleSheet.create({
   list: { paddingTop: 0 },
   content: { paddingHorizontal: CONTENT_PADDING },
   // The library pads a row on the left and an item on the right. These override it with equal sides.
-  row: { paddingLeft: GAP / 2, paddingRight: GAP / 2 },
+  row: { paddingLeft: GAP / 2, paddingRight: GAP / 2, ...ROW_CONTAINMENT },
   item: { marginLeft: GAP / 2, marginRight: GAP / 2, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { Icon, InputFrame, Logo, Pressable, Screen, Text } from '../../components';
+import { DeferredContent, Icon, InputFrame, Logo, Pressable, Screen, Text } from '../../components';
 import { RetryBanner } from '../../components/feedback/RetryBanner';
 import { useIsOnline } from '../../hooks/useConnection';
 import { useCommonText } from '../../i18n';
@@ -17,7 +17,16 @@ import { RecentlyViewed } from './components/home/RecentlyViewed';
 import { VerifiedStores } from './components/home/VerifiedStores';
 import { BEST_VALUE_FILTERS, useHomeQueries } from './hooks/useHomeQueries';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+/** The tab bar paints first, which answers the tap that leaves Sign in. */
+export function HomeScreen(props: ScreenProps<'Home'>) {
+  return (
+    <DeferredContent>
+      <HomeContent {...props} />
+    </DeferredContent>
+  );
+}
+
+function HomeContent({ navigation }: ScreenProps<'Home'>) {
   const common = useCommonText();
   const navigationText = useNavigationText();
   const t = useCatalogueText();

@@ -1,7 +1,6 @@
 import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
-import { useDeferredValue } from 'react';
 import { useListProductsInfiniteQuery } from '../../api/catalogueApi';
-import { IconButton, Screen } from '../../components';
+import { DeferredContent, IconButton, Screen } from '../../components';
 import { useCommonText, useFormat } from '../../i18n';
 import { useCatalogueText } from '../../i18n/catalogue';
 import { CartButton } from '../../navigation/HeaderButtons';
@@ -25,8 +24,6 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
   // `data` keeps the previous counts on screen while the next filter loads.
   const firstPage = query.data?.pages[0];
   const total = query.currentData?.pages[0]?.total;
-  // The header paints first, so that the tap that opened the screen is answered before the grid mounts.
-  const isGridMounted = useDeferredValue(true, false);
 
   function getSubtitle(): string | undefined {
     if (total === undefined) return query.isFetching ? common('loading') : undefined;
@@ -54,14 +51,14 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
       }
       footer={hasComparison && <CompareTray />}
     >
-      {isGridMounted && (
+      <DeferredContent>
         <ProductGrid
           query={query}
           header={<FilterBar firstPage={firstPage} {...filterProps} />}
           empty={<NoProducts didYouMean={firstPage?.didYouMean} {...filterProps} />}
           showDeliveredPrice={sort === 'delivered_price'}
         />
-      )}
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Governorate } from '@nahar/shared/geography/governorates';
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useGetQuoteQuery } from '../../../api/ordersApi';
 import { selectCartItems } from '../../../store/cartSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,5 +17,6 @@ export function useQuotedCart(governorate: Governorate | null) {
   // After a failed request `data` is the previous quote, whose delivery terms hold only for its governorate.
   const { data, error } = quoteQuery;
   const quote = error && data?.governorate !== governorate ? undefined : data;
-  return { groups: buildCartGroups(items, quote), quoteQuery };
+  const groups = useMemo(() => buildCartGroups(items, quote), [items, quote]);
+  return { groups, quoteQuery };
 }

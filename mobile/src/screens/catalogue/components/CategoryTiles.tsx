@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
 import { CATEGORIES } from '@nahar/shared/catalogue/types';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CategoryArt, Grid, SectionTitle, Stack, Text } from '../../../components';
 import { useFormat } from '../../../i18n';
@@ -9,7 +10,7 @@ import { useOpenProducts } from '../hooks/useOpenProducts';
 
 const MIN_TILE_WIDTH = 80;
 
-export function CategoryTiles() {
+export const CategoryTiles = memo(function CategoryTiles() {
   const t = useCatalogueText();
   const format = useFormat();
   const isWide = useIsWide();
@@ -35,6 +36,6 @@ export function CategoryTiles() {
       </Grid>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 0 } });

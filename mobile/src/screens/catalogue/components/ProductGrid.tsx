@@ -1,5 +1,5 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   AsyncContent,
@@ -35,7 +35,10 @@ interface ProductGridProps {
 }
 
 /** An endless, virtualised grid of products under a header that scrolls with it. */
-export function ProductGrid({ query, header, empty, replacement, showDeliveredPrice }: ProductGridProps) {
+export function ProductGrid(props: ProductGridProps) {
+  const { header, empty, replacement, showDeliveredPrice } = props;
+  // A tapped filter paints before the tiles are replaced, and a new page renders without blocking a tap.
+  const query = useDeferredValue(props.query);
   const t = useCommonText();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();

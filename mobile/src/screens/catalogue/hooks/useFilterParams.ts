@@ -12,7 +12,8 @@ export interface FilterProps {
 
 /** Casts each parameter by itself, so that a malformed one in a link is ignored and the others apply. */
 function parseFilters(params: object): ProductFilters {
-  const entries = Object.keys(filtersSchema.fields).flatMap((name) => {
+  const filterNames = Object.keys(filtersSchema.fields).filter((name) => name in params);
+  const entries = filterNames.flatMap((name) => {
     try {
       const value: unknown = filtersSchema.validateSyncAt(name, params);
       return value === undefined || value === '' || value === false ? [] : [[name, value]];

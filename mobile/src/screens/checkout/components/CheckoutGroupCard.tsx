@@ -1,4 +1,5 @@
 import type { Quote } from '@nahar/shared/orders/types';
+import { memo } from 'react';
 import { Banner } from '../../../components';
 import { useFormat } from '../../../i18n';
 import { useCheckoutText } from '../../../i18n/checkout';
@@ -12,7 +13,10 @@ interface CheckoutGroupCardProps {
   outdatedQuote: Quote | undefined;
 }
 
-export function CheckoutGroupCard({ group, outdatedQuote }: CheckoutGroupCardProps) {
+export const CheckoutGroupCard = memo(function CheckoutGroupCard({
+  group,
+  outdatedQuote,
+}: CheckoutGroupCardProps) {
   const t = useCheckoutText();
   const format = useFormat();
   const previous = outdatedQuote?.groups.find(({ store }) => store.id === group.store.id)?.delivery;
@@ -30,4 +34,4 @@ export function CheckoutGroupCard({ group, outdatedQuote }: CheckoutGroupCardPro
       )}
     </StoreGroupCard>
   );
-}
+});

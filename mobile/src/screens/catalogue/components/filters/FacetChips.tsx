@@ -2,6 +2,7 @@ import { BATTERY_TYPE_LABELS, CATEGORY_LABELS } from '@nahar/shared/catalogue/la
 import type { ProductFacets } from '@nahar/shared/catalogue/listing';
 import { BATTERY_TYPES, CATEGORIES } from '@nahar/shared/catalogue/types';
 import type { LocalizedText } from '@nahar/shared/language';
+import { memo } from 'react';
 import { Chip, ChipRow } from '../../../../components';
 import { useCommonText, useFormat } from '../../../../i18n';
 import type { FilterProps } from '../../hooks/useFilterParams';
@@ -49,7 +50,11 @@ function CountChips<Value extends string>({
 }
 
 /** The count chips that apply to the current results: categories, chemistries, watt bands and wattages. */
-export function FacetChips({ facets, filters, onChange }: FilterProps & { facets: ProductFacets }) {
+export const FacetChips = memo(function FacetChips({
+  facets,
+  filters,
+  onChange,
+}: FilterProps & { facets: ProductFacets }) {
   const spansCategories = Boolean(!filters.category || filters.q || filters.storeId);
   return (
     <>
@@ -74,4 +79,4 @@ export function FacetChips({ facets, filters, onChange }: FilterProps & { facets
       <WattChips facets={facets} filters={filters} onChange={onChange} />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ProductPage } from '@nahar/shared/catalogue/listing';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Icon, Pressable, Row, Select, Text } from '../../../../components';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { createStyles } from '../../../../theme';
@@ -13,7 +13,7 @@ import { FlagSwitch } from './FlagSwitch';
 const MIN_SORT_WIDTH = 104;
 
 /** Every filter and sort control above a product grid. `firstPage` carries the counts. */
-export function FilterBar({
+export const FilterBar = memo(function FilterBar({
   firstPage,
   ...filterProps
 }: FilterProps & { firstPage: ProductPage | undefined }) {
@@ -50,7 +50,7 @@ export function FilterBar({
       )}
     </>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing, sizes }) => ({
   filterButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },

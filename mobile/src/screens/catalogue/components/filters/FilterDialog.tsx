@@ -34,10 +34,7 @@ export function FilterDialog({ firstPage, onClose, ...filterProps }: FilterDialo
   const priceForm = useFormik({
     initialValues: { minPrice: formatBound(filters.minPrice), maxPrice: formatBound(filters.maxPrice) },
     validationSchema: priceRangeSchema,
-    async onSubmit(values) {
-      const { minPrice, maxPrice } = priceRangeSchema.cast(values);
-      onChange({ minPrice, maxPrice });
-    },
+    onSubmit: async (values) => applyPriceRange(values),
   });
 
   const brandCounts = { ...(filters.brand && { [filters.brand]: 0 }), ...firstPage?.facets?.brand };
@@ -45,9 +42,19 @@ export function FilterDialog({ firstPage, onClose, ...filterProps }: FilterDialo
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .map(([brand, count]) => ({ value: brand, label: brand, description: format.number(count) }));
 
-  async function showResults() {
-    await priceForm.submitForm();
-    if (priceRangeSchema.isValidSync(priceForm.values)) onClose();
+  function applyPriceRange(values: { minPrice: string; maxPrice: string }) {
+    const { minPrice, maxPrice } = priceRangeSchema.cast(values);
+    if (minPrice !== filters.minPrice || maxPrice !== filters.maxPrice) onChange({ minPrice, maxPrice });
+  }
+
+  function showResults() {
+    if (priceRangeSchema.isValidSync(priceForm.values)) {
+      applyPriceRange(priceForm.values);
+      onClose();
+    } else {
+      // Submitting shows each field's error.
+      void priceForm.submitForm();
+    }
   }
 
   function clearFilters() {

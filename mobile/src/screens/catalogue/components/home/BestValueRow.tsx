@@ -1,5 +1,6 @@
 import type { ProductPage } from '@nahar/shared/catalogue/listing';
 import type { ProductFilters } from '@nahar/shared/catalogue/listing-schemas';
+import { memo, useDeferredValue } from 'react';
 import { getVisibleData, Skeleton, type AsyncQuery } from '../../../../components';
 import { useCommonText } from '../../../../i18n';
 import { useOpenProducts } from '../../hooks/useOpenProducts';
@@ -14,10 +15,11 @@ interface BestValueRowProps {
   query: AsyncQuery<ProductPage>;
 }
 
-export function BestValueRow({ title, filters, query }: BestValueRowProps) {
+export const BestValueRow = memo(function BestValueRow({ title, filters, query }: BestValueRowProps) {
   const t = useCommonText();
   const openProducts = useOpenProducts();
-  const products = getVisibleData(query)?.items;
+  // The row is below the fold, so its tiles render without blocking a tap.
+  const products = useDeferredValue(getVisibleData(query)?.items);
   if (!products) return query.error ? null : <Skeleton height={SKELETON_HEIGHT} />;
   if (products.length === 0) return null;
   return (
@@ -27,4 +29,4 @@ export function BestValueRow({ title, filters, query }: BestValueRowProps) {
       products={products}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   getVisibleData,
@@ -60,7 +60,11 @@ function OfferSlides({ offers, height }: { offers: ProductCard[]; height: number
 }
 
 /** Falls back to a banner for the courses when there are no offers. */
-export function OffersCarousel({ query }: { query: AsyncQuery<{ items: ProductCard[] }> }) {
+export const OffersCarousel = memo(function OffersCarousel({
+  query,
+}: {
+  query: AsyncQuery<{ items: ProductCard[] }>;
+}) {
   const height = BANNER_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const offers = getVisibleData(query)?.items;
   if (!offers) return query.error ? null : <Skeleton height={height} />;
@@ -69,7 +73,7 @@ export function OffersCarousel({ query }: { query: AsyncQuery<{ items: ProductCa
   ) : (
     <CoursesBanner height={height} />
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   section: { marginStart: -spacing.sm, marginEnd: -spacing.lg },

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Text } from '../../../../components';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { ActionCard } from './ActionCard';
 
-export function PlannerCard() {
+export const PlannerCard = memo(function PlannerCard() {
   const t = useCatalogueText();
   const navigation = useAppNavigation();
   return (
@@ -18,4 +19,4 @@ export function PlannerCard() {
       </Text>
     </ActionCard>
   );
-}
+});

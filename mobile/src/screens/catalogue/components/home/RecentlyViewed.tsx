@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { useListProductsByIdsQuery } from '../../../../api/catalogueApi';
 import { Card } from '../../../../components';
 import { useCommonText } from '../../../../i18n';
@@ -10,7 +11,7 @@ import { selectViewedProductIds, viewedProductsCleared } from '../../../../store
 import { CompareTray } from '../CompareTray';
 import { ProductRow } from './ProductRow';
 
-export function RecentlyViewed() {
+export const RecentlyViewed = memo(function RecentlyViewed() {
   const common = useCommonText();
   const t = useCatalogueText();
   const dispatch = useAppDispatch();
@@ -38,4 +39,4 @@ export function RecentlyViewed() {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { StoreListing } from '@nahar/shared/stores/types';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -24,7 +25,7 @@ const MAX_STORE_COUNT = 10;
 const SKELETON_HEIGHT = 92;
 const MAX_NAME_WIDTH = 200;
 
-export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
+export const VerifiedStores = memo(function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
   const common = useCommonText();
   const t = useCatalogueText();
   const navigation = useAppNavigation();
@@ -73,6 +74,6 @@ export function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
       </HorizontalScroll>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({ details: { maxWidth: MAX_NAME_WIDTH } });

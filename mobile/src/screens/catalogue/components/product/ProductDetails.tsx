@@ -1,14 +1,15 @@
 import type { ProductDetail } from '@nahar/shared/catalogue/types';
-import type { ReactNode } from 'react';
-import { CollapsibleSection, Row, SpecRows, Stack, Text } from '../../../../components';
-import { useCatalogueText } from '../../../../i18n/catalogue';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { DeferredContent, Row, Stack } from '../../../../components';
 import { useIsWide } from '../../../../theme';
 import { ReviewsSection } from '../../../reviews/components/ReviewsSection';
-import { useProductSpecRows } from '../../hooks/useProductSpecRows';
 import { ProductGallery } from './ProductGallery';
+import { ProductSpecifications } from './ProductSpecifications';
 import { ProductSummary } from './ProductSummary';
 import { SameItemOffers } from './SameItemOffers';
 import { SellerCard } from './SellerCard';
+
+const ProductReviews = memo(ReviewsSection);
 
 interface ProductDetailsProps {
   product: ProductDetail;
@@ -17,42 +18,30 @@ interface ProductDetailsProps {
   children: ReactNode;
 }
 
-/** One column on a phone and two on a wide screen. */
+/** One column on a phone and two on a wide screen. Its sections are memoised, so `quantity` changes quickly. */
 export function ProductDetails({ product, quantity, children }: ProductDetailsProps) {
-  const t = useCatalogueText();
   const isWide = useIsWide();
-  const specRows = useProductSpecRows()(product).map(({ label, text }) => ({ label, value: text }));
+  const deferredQuantity = useDeferredValue(quantity);
 
   const offer = (
     <>
       <ProductSummary product={product} />
       {children}
       <SellerCard product={product} />
-      <SameItemOffers product={product} quantity={quantity} />
     </>
   );
-  const specifications = (
-    <>
-      <CollapsibleSection title={t('product.specs')}>
-        <SpecRows rows={specRows} />
-      </CollapsibleSection>
-      {product.description ? (
-        <CollapsibleSection title={t('product.description')}>
-          <Text variant="small" tone="secondary" userText selectable>
-            {product.description}
-          </Text>
-        </CollapsibleSection>
-      ) : null}
-    </>
-  );
+  const otherOffers = <SameItemOffers product={product} quantity={deferredQuantity} />;
 
   if (!isWide) {
     return (
       <>
         <ProductGallery product={product} />
         {offer}
-        {specifications}
-        <ReviewsSection productId={product.id} />
+        <DeferredContent>
+          {otherOffers}
+          <ProductSpecifications product={product} />
+          <ProductReviews productId={product.id} />
+        </DeferredContent>
       </>
     );
   }
@@ -60,11 +49,12 @@ export function ProductDetails({ product, quantity, children }: ProductDetailsPr
     <Row align="start" gap="section">
       <Stack flex>
         <ProductGallery product={product} />
-        {specifications}
+        <ProductSpecifications product={product} />
       </Stack>
       <Stack flex gap="lg">
         {offer}
-        <ReviewsSection productId={product.id} />
+        {otherOffers}
+        <ProductReviews productId={product.id} />
       </Stack>
     </Row>
   );

@@ -1,6 +1,6 @@
 import { formatCapacityTag } from '@nahar/shared/catalogue/capacity';
 import type { Product } from '@nahar/shared/catalogue/types';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Pager, PhotoViewer, Pressable, ProductImage, Row } from '../../../../components';
 import { useLanguage } from '../../../../i18n';
@@ -13,7 +13,7 @@ export const PHONE_GALLERY_HEIGHT = 196;
 const WIDE_GALLERY_HEIGHT = 332;
 const THUMBNAIL_SIZE = 58;
 
-export function ProductGallery({ product }: { product: Product }) {
+export const ProductGallery = memo(function ProductGallery({ product }: { product: Product }) {
   const { photos, category } = product;
   const t = useCatalogueText();
   const componentText = useComponentText();
@@ -78,7 +78,7 @@ export function ProductGallery({ product }: { product: Product }) {
       />
     </Row>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   fill: { flex: 1 },

@@ -2,6 +2,7 @@ import { formatUnitPrice } from '@nahar/shared/catalogue/capacity';
 import { getEffectivePrice, getSaving } from '@nahar/shared/catalogue/price';
 import { LOW_STOCK_THRESHOLD } from '@nahar/shared/catalogue/product-limits';
 import type { Product } from '@nahar/shared/catalogue/types';
+import { memo } from 'react';
 import { Badge, Price, Row, Stack, Text } from '../../../../components';
 import { useFormat, useLanguage } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
@@ -15,7 +16,7 @@ function StockBadge({ product: { stock, saleUnit } }: { product: Product }) {
   return <Badge tone="success" icon="check" label={t('product.inStock', { units })} />;
 }
 
-export function ProductSummary({ product }: { product: Product }) {
+export const ProductSummary = memo(function ProductSummary({ product }: { product: Product }) {
   const t = useCatalogueText();
   const format = useFormat();
   const saving = getSaving(product);
@@ -41,4 +42,4 @@ export function ProductSummary({ product }: { product: Product }) {
       )}
     </Stack>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { getEffectivePrice } from '@nahar/shared/catalogue/price';
 import type { ProductCard, ProductDetail } from '@nahar/shared/catalogue/types';
+import { memo } from 'react';
 import {
   Badge,
   Card,
@@ -88,7 +89,13 @@ function OfferCard({ offer, quantity, isCurrent, isCheapest }: OfferCardProps) {
 }
 
 /** This product among the other stores' offers for the same model, ranked by the delivered price of `quantity`. */
-export function SameItemOffers({ product, quantity }: { product: ProductDetail; quantity: number }) {
+export const SameItemOffers = memo(function SameItemOffers({
+  product,
+  quantity,
+}: {
+  product: ProductDetail;
+  quantity: number;
+}) {
   const t = useCatalogueText();
   const isWide = useIsWide();
   if (product.sameModel.length === 0) return null;
@@ -116,7 +123,7 @@ export function SameItemOffers({ product, quantity }: { product: ProductDetail; 
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing, radius }) => ({
   card: { flexGrow: 1, minWidth: MIN_CARD_WIDTH, maxWidth: MAX_CARD_WIDTH, borderRadius: radius.md },

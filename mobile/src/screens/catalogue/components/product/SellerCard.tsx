@@ -1,11 +1,12 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
+import { memo } from 'react';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGovernorate } from '../../../../store/preferencesSlice';
 import { DeliverToButton } from '../DeliverToButton';
 import { DeliveryLine } from '../DeliveryLine';
 import { StoreLinkCard } from '../StoreLinkCard';
 
-export function SellerCard({ product }: { product: ProductCard }) {
+export const SellerCard = memo(function SellerCard({ product }: { product: ProductCard }) {
   const governorate = useAppSelector(selectGovernorate);
   return (
     <>
@@ -15,4 +16,4 @@ export function SellerCard({ product }: { product: ProductCard }) {
       {(!governorate || !product.delivery) && <DeliverToButton />}
     </>
   );
-}
+});
