@@ -44,6 +44,18 @@ test('a tab that was left is hidden from the keyboard and from screen readers', 
   expect(await findAxeViolations(page)).toEqual([]);
 });
 
+test('a control on a covered screen cannot take the focus', async () => {
+  const page = await openPage({ language: 'en' });
+  const cartButton = await page.getByRole('button', { name: 'Cart' }).elementHandle();
+  await cartButton.click();
+  await page.getByRole('heading', { name: 'Cart', exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).focus();
+
+  await cartButton.focus();
+
+  expect(await page.evaluate(() => document.activeElement.ariaLabel)).toBe('Back');
+});
+
 test('a notification in the inbox opens its order and becomes read', async () => {
   const { order, buyer } = await server.createOrder({ status: 'confirmed' });
   const page = await openPage({ user: buyer, path: '/profile', language: 'en' });
