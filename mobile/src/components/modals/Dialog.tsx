@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n';
 import { createStyles, useIsWide, useTheme } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Banner } from '../feedback/Banner';
+import { DeferredContent } from '../layout/DeferredContent';
 import { dismissKeyboard, KeyboardSafeView } from '../layout/keyboard';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../text/Text';
@@ -16,11 +17,13 @@ interface DialogProps {
   onClose: () => void;
   /** The user has typed something, so closing asks first. */
   hasChanges?: boolean;
+  /** Paints the backdrop before the sheet, so that a sheet with many fields does not delay the tap's answer. */
+  deferred?: boolean;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-function OpenDialog({ title, onClose, hasChanges, footer, children }: DialogProps) {
+function OpenDialog({ title, onClose, hasChanges, deferred, footer, children }: DialogProps) {
   const t = useCommonText();
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -28,6 +31,7 @@ function OpenDialog({ title, onClose, hasChanges, footer, children }: DialogProp
   const isWide = useIsWide();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
+  const SheetContainer = deferred ? DeferredContent : Fragment;
 
   /** An iPhone's number pad has no key that closes it, so a press outside must not discard the input. */
   function handleBackdropPress() {
@@ -45,29 +49,31 @@ function OpenDialog({ title, onClose, hasChanges, footer, children }: DialogProp
       <KeyboardSafeView
         style={[styles.viewport, isWide && styles.wideViewport, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }]}>
-          <Row style={styles.titleRow}>
-            <Text role="heading" aria-level={2} variant="heading" flex>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} onPress={requestClose} />
-          </Row>
-          <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
-            {children}
-          </DialogScrollView>
-          {footer || isConfirmingDiscard ? (
-            <Stack gap="sm" style={styles.footer}>
-              {hasChanges && isConfirmingDiscard && (
-                <Banner
-                  tone="warning"
-                  message={t('discard.message')}
-                  action={{ label: t('discard.confirm'), onPress: onClose }}
-                />
-              )}
-              {footer}
-            </Stack>
-          ) : null}
-        </View>
+        <SheetContainer>
+          <View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }]}>
+            <Row style={styles.titleRow}>
+              <Text role="heading" aria-level={2} variant="heading" flex>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={requestClose} />
+            </Row>
+            <DialogScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+              {children}
+            </DialogScrollView>
+            {footer || isConfirmingDiscard ? (
+              <Stack gap="sm" style={styles.footer}>
+                {hasChanges && isConfirmingDiscard && (
+                  <Banner
+                    tone="warning"
+                    message={t('discard.message')}
+                    action={{ label: t('discard.confirm'), onPress: onClose }}
+                  />
+                )}
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </SheetContainer>
       </KeyboardSafeView>
     </ModalRoot>
   );

@@ -75,7 +75,7 @@ export function FilterDialog({ firstPage, onClose, ...filterProps }: FilterDialo
   );
 
   return (
-    <Dialog visible title={t('filters.title')} onClose={onClose} footer={footer}>
+    <Dialog visible deferred title={t('filters.title')} onClose={onClose} footer={footer}>
       {!filters.storeId && <GovernorateFilter {...filterProps} />}
       <Select<string | undefined>
         label={t('filters.brand')}
