@@ -8,10 +8,14 @@ export function FormSubmitButton({ loading, ...buttonProps }: Omit<ButtonProps, 
   const t = useComponentText();
   const { isSubmitting, submitForm, validateForm } = useFormikContext();
 
-  async function handlePress() {
+  async function reportInvalidFields() {
     const errors = await validateForm();
     if (Object.keys(errors).length > 0) showToast({ tone: 'error', message: t('invalidForm') });
-    await submitForm();
+  }
+
+  // Both validate the form. Started together, they share its re-renders.
+  async function handlePress() {
+    await Promise.all([reportInvalidFields(), submitForm()]);
   }
 
   return <Button requiresNetwork {...buttonProps} loading={loading || isSubmitting} onPress={handlePress} />;
