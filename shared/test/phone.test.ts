@@ -40,8 +40,12 @@ test.each([
   expect(parsePhone(text)).toEqual({ phone: null, error: expectedError });
 });
 
-test('a formatted number is grouped and isolated left to right', () => {
-  expect(formatPhone('+9647701234567')).toBe('\u20660770 123 4567\u2069');
+test('a formatted number is grouped by no-break spaces and isolated left to right', () => {
+  expect(formatPhone('+9647701234567')).toBe('\u20660770\u00a0123\u00a04567\u2069');
+});
+
+test('a copied formatted number parses to the stored value', () => {
+  expect(parsePhone(formatPhone('+9647701234567')).phone).toBe('+9647701234567');
 });
 
 test("iraq-metadata.json equals the installed library's entry for Iraq", () => {
