@@ -71,3 +71,11 @@ test('an admin hides a review with a reason', async () => {
 
   expect(await review.innerText()).toContain('Insulting language');
 });
+
+test('a reviews link without a product or a store leads to Home', async () => {
+  const page = await openPage({ path: '/reviews', language: 'en' });
+
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+
+  await expect.poll(() => new URL(page.url()).pathname).toBe('/');
+});

@@ -5,6 +5,7 @@ import { EmptyState, PagedList, Screen } from '../../components';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { useReviewsText } from '../../i18n/reviews';
+import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { ModerationButton } from './components/ModerationButton';
@@ -15,6 +16,7 @@ import { StarFilter } from './components/StarFilter';
 
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   const { productId, storeId } = route.params ?? {};
+  const hasSubject = Boolean(productId || storeId);
   const stars = STAR_VALUES.find((candidate) => candidate === route.params?.stars);
   const t = useReviewsText();
   const dispatch = useAppDispatch();
@@ -23,7 +25,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   // A notification may open this screen moments after its list was cached.
   const query = useListReviewsInfiniteQuery(
     { productId, storeId, stars },
-    { refetchOnMountOrArgChange: true },
+    { skip: !hasSubject, refetchOnMountOrArgChange: true },
   );
   const summary = query.data?.pages[0]?.summary;
 
@@ -53,6 +55,8 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
       <ReviewCard review={review} caption={productId ? undefined : review.productTitle} actions={actions} />
     );
   }
+
+  if (!hasSubject) return <NotFoundScreen />;
 
   const header = summary && summary.ratingCount > 0 && (
     <>
