@@ -52,7 +52,9 @@ function collectConsoleErrors(page) {
     // Chromium itself logs each refused or offline API request; the app reports those on screen.
     const isApiFailure =
       message.location().url.includes('/api/') || message.text().startsWith('WebSocket connection');
-    if (message.type() === 'error' && !isApiFailure) consoleErrors.push(message.text());
+    // When a session ends, the app's disconnect packet can race the server's close frame.
+    const isCloseRace = message.text() === 'WebSocket is already in CLOSING or CLOSED state.';
+    if (message.type() === 'error' && !isApiFailure && !isCloseRace) consoleErrors.push(message.text());
   });
   return consoleErrors;
 }
