@@ -1,5 +1,5 @@
 import type { OrderStatus } from '@nahar/shared/orders/status';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import { equalsAny } from '../platform/database/expressions';
 
@@ -7,7 +7,6 @@ export interface StockChange {
   productId: string;
   delta: number;
   cause: 'created' | 'edited' | 'imported' | `order_${OrderStatus}`;
-  orderId?: string;
 }
 
 /** Locks product rows in id order, the order that every writer uses. */
@@ -22,25 +21,36 @@ export async function lockProducts({ database }: ServerContext, productIds: stri
 }
 
 /**
- * Applies stock changes and records them in the ledger, in one statement.
+ * Builds the `with` queries that apply `changes` and record them in the ledger under `orderId`.
  * Each product appears at most once in `changes`, and the caller has locked the rows.
  */
+export function buildStockChangeQueries(
+  userId: string,
+  changes: StockChange[],
+  orderId: Expression<string> | string | null,
+): RawBuilder<unknown> {
+  return sql`
+    ledger_entries as (
+      insert into stock_ledger (product_id, delta, cause, order_id, user_id)
+      select *, ${orderId}::uuid, ${userId}::uuid from unnest(
+        ${changes.map((change) => change.productId)}::uuid[],
+        ${changes.map((change) => change.delta)}::integer[],
+        ${changes.map((change) => change.cause)}::text[]
+      )
+      returning product_id, delta
+    ),
+    changed_products as (
+      update products set stock = stock + delta from ledger_entries where products.id = product_id
+    )
+  `;
+}
+
+/** Runs `buildStockChangeQueries` as a statement of its own. */
 export async function changeStock(
   { database }: ServerContext,
   userId: string,
   changes: StockChange[],
+  orderId: string | null = null,
 ): Promise<void> {
-  await sql`
-    with entries as (
-      insert into stock_ledger (product_id, delta, cause, order_id, user_id)
-      select *, ${userId}::uuid from unnest(
-        ${changes.map((change) => change.productId)}::uuid[],
-        ${changes.map((change) => change.delta)}::integer[],
-        ${changes.map((change) => change.cause)}::text[],
-        ${changes.map((change) => change.orderId)}::uuid[]
-      )
-      returning product_id, delta
-    )
-    update products set stock = stock + entries.delta from entries where products.id = entries.product_id
-  `.execute(database);
+  await sql`with ${buildStockChangeQueries(userId, changes, orderId)} select`.execute(database);
 }

@@ -12,11 +12,18 @@ function getStoreNotificationType({ status, byParty }: OrderHistoryEntry): Notif
   return status === 'pending' ? 'store_order_placed' : 'store_order_cancelled';
 }
 
-/** Writes the notifications for an order's latest step, and emits `order:status` after the commit. */
-export async function announceOrderStatus(context: ServerContext, order: Order): Promise<void> {
+/**
+ * Writes the notifications for an order's latest step, and emits `order:status` after the commit.
+ * A caller that has already selected the store's recipients passes them as `knownStoreUserIds`.
+ */
+export async function announceOrderStatus(
+  context: ServerContext,
+  order: Order,
+  knownStoreUserIds?: string[],
+): Promise<void> {
   const { id: orderId, storeId, status } = order;
   const latestEntry = order.history.at(-1) as OrderHistoryEntry;
-  const storeUserIds = await listStoreUserIds(context, storeId, 'orders');
+  const storeUserIds = knownStoreUserIds ?? (await listStoreUserIds(context, storeId, 'orders'));
 
   const event: OrderStatusEvent = { orderId, storeId, status, at: latestEntry.at };
   emitToUsers(context, [order.buyerId, ...storeUserIds], 'order:status', event);

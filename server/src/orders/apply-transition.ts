@@ -45,12 +45,8 @@ async function restoreStock(
   await changeStock(
     context,
     userId,
-    order.items.map(({ productId, qty }) => ({
-      productId,
-      delta: qty,
-      cause: `order_${status}`,
-      orderId: order.id,
-    })),
+    order.items.map(({ productId, qty }) => ({ productId, delta: qty, cause: `order_${status}` })),
+    order.id,
   );
 }
 

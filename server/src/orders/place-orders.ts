@@ -54,12 +54,15 @@ export function placeOrders(
     }
 
     const orders: Order[] = [];
-    for (const group of quote.groups) orders.push(await createOrder(transaction, buyer.id, group, input));
+    for (const group of quote.groups) {
+      const { order, storeUserIds } = await createOrder(transaction, buyer.id, group, input);
+      await announceOrderStatus(transaction, order, storeUserIds);
+      orders.push(order);
+    }
     await recordCheckout(transaction, buyer.id, idempotencyKey, {
       requestHash,
       orderIds: orders.map(({ id }) => id),
     });
-    for (const order of orders) await announceOrderStatus(transaction, order);
     return orders;
   });
 }

@@ -1,6 +1,6 @@
 import type { User } from '@nahar/shared/accounts/types';
 import type { StorePermission, StorePermissions, StoreStatus } from '@nahar/shared/stores/types';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { requireUser } from '../accounts/access';
 import { ApiError, createNotFoundError } from '../platform/api-error';
 import type { ServerContext } from '../platform/context';
@@ -55,17 +55,21 @@ export function requireStore(requirement: StoreRequirement): AccessRule<User> {
   };
 }
 
-/** Lists the owner and the staff who hold a permission: the recipients of its events and notifications. */
+/** Selects the owner and the staff who hold a permission: the recipients of its events and notifications. */
+export function selectStoreUserIds(storeId: string, permission: StorePermission): RawBuilder<{ id: string }> {
+  return sql`
+    select owner_id as id from stores where id = ${storeId}
+    union
+    select user_id from staff_members
+    where store_id = ${storeId} and user_id is not null and (perms ->> ${permission})::boolean
+  `;
+}
+
 export async function listStoreUserIds(
   { database }: ServerContext,
   storeId: string,
   permission: StorePermission,
 ): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select owner_id as id from stores where id = ${storeId}
-    union
-    select user_id from staff_members
-    where store_id = ${storeId} and user_id is not null and (perms ->> ${permission})::boolean
-  `.execute(database);
+  const { rows } = await selectStoreUserIds(storeId, permission).execute(database);
   return rows.map(({ id }) => id);
 }

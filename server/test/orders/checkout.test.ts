@@ -63,6 +63,29 @@ describe('totals', () => {
 });
 
 describe('a cart from two stores', () => {
+  test('records each stock change under its own order', async () => {
+    const [first, second] = [await createOffer(), await createOffer()];
+    const { body } = await placeOrders(first.buyer, [
+      [first.product, 2],
+      [second.product, 3],
+    ]);
+    const [firstOrderId, secondOrderId] = body.orders.map(({ id }) => id);
+    await first.buyer.post(`/orders/${secondOrderId}/status`, { status: 'cancelled' });
+
+    const entries = await server.context.database
+      .selectFrom('stockLedger')
+      .select(['orderId', 'productId', 'delta', 'cause'])
+      .where('userId', '=', first.buyer.id)
+      .orderBy('id')
+      .execute();
+
+    expect(entries).toEqual([
+      { orderId: firstOrderId, productId: first.product.id, delta: -2, cause: 'order_pending' },
+      { orderId: secondOrderId, productId: second.product.id, delta: -3, cause: 'order_pending' },
+      { orderId: secondOrderId, productId: second.product.id, delta: 3, cause: 'order_cancelled' },
+    ]);
+  });
+
   test('becomes two orders whose stock falls once through delivery', async () => {
     const [first, second] = [await createOffer(), await createOffer()];
     const { orders } = (
