@@ -70,16 +70,15 @@ async function listOrders(context: ServerContext, query: OrderListQuery): Promis
       'in',
       listMatchingStatuses(query.status).map((status) => sql.lit(status)),
     );
-  const page = await selectPage(orderIds, 'id', query);
+  const [page, counts] = await Promise.all([
+    selectPage(orderIds, 'id', query),
+    query.cursor ? undefined : countByStatus(context, scope),
+  ]);
   const orders = await readOrders(
     context,
     page.items.map(({ id }) => id),
   );
-  return {
-    items: orders.reverse(),
-    nextCursor: page.nextCursor,
-    counts: query.cursor ? undefined : await countByStatus(context, scope),
-  };
+  return { items: orders.reverse(), nextCursor: page.nextCursor, counts };
 }
 
 export function listBuyerOrders(

@@ -55,9 +55,10 @@ async function buildKit(
 }
 
 export async function findKits(context: ServerContext, query: KitQuery): Promise<KitSearchResult> {
-  const { singleStore, multiStore } = combineCandidates(await listCandidates(context, query));
-  return {
-    singleStore: singleStore && (await buildKit(context, singleStore, query)),
-    multiStore: multiStore && (await buildKit(context, multiStore, query)),
-  };
+  const combinations = combineCandidates(await listCandidates(context, query));
+  const [singleStore, multiStore] = await Promise.all([
+    combinations.singleStore && buildKit(context, combinations.singleStore, query),
+    combinations.multiStore && buildKit(context, combinations.multiStore, query),
+  ]);
+  return { singleStore, multiStore };
 }
