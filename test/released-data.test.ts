@@ -1,8 +1,10 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { getBaghdadDay } from '@nahar/shared/dates/baghdad-time';
 import pg from 'pg';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../dev/database/manage-database';
+import { createSession } from '../server/src/accounts/sessions';
 import { createApiClient } from '../server/test/support/api-client';
 import { listLedgerViolations } from '../server/test/support/stock-ledger';
 import { readResponse } from './releases/read-response';
@@ -61,6 +63,22 @@ describe.each(versions)('the data of release %s', async (version) => {
     expect((await server.guest.get('/products?q=KM585')).items).toMatchObject([
       { modelKey: 'JKM585N-72HL4' },
     ]);
+  });
+
+  test("sums a stored delivery into its store's sales for the year", async () => {
+    const order = sessions.buyer.responses['/orders'].items.find(({ status }) => status === 'delivered');
+    const { ownerId } = await server.database
+      .selectFrom('stores')
+      .select('ownerId')
+      .where('id', '=', order.storeId)
+      .executeTakeFirstOrThrow();
+    const owner = createApiClient(server.url, (await createSession(server.context, ownerId)).accessToken);
+    const year = getBaghdadDay(order.history.at(-1).at).slice(0, 4);
+    const summary = await owner.get(`/stores/${order.storeId}/sales?from=${year}-01-01&to=${year}-12-31`);
+    expect(summary).toMatchObject({
+      totals: { orderCount: 1, revenueIqd: order.totalIqd },
+      topProducts: order.items.map(({ productId, qty }) => ({ productId, qty })),
+    });
   });
 
   test('takes a new order with the next number and a consistent ledger', async () => {

@@ -1,11 +1,10 @@
 import { pageSizeField } from '@nahar/shared/api/pagination';
 import type { ProductFilters, ProductsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { sql, type RawBuilder } from 'kysely';
-import { CUSTOM_PLAN_COMMENT } from '../platform/database/create-database';
+import { CUSTOM_PLAN } from '../platform/database/create-database';
 import { buildSearchCondition } from './search/search-query';
 import { foldBrand } from './search/tokenize-text';
 
-export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 export const STORES_JOIN = sql`join stores on stores.id = listings.store_id`;
 
 const DEFAULT_PAGE_SIZE = pageSizeField.getDefault();

@@ -3,7 +3,8 @@ import type { SuggestionsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { isSpecKey } from '@nahar/shared/catalogue/specs';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { buildListingSource, CUSTOM_PLAN } from './listing-source';
+import { CUSTOM_PLAN } from '../platform/database/create-database';
+import { buildListingSource } from './listing-source';
 
 const SUGGESTION_COUNT = 8;
 /** Models are chosen among this many matches. Their store counts are exact. */

@@ -32,9 +32,21 @@ interface OrdersTable {
 
 export type OrderRow = Selectable<OrdersTable>;
 
+/** The ended orders of one store, Baghdad day, status and governorate. Triggers maintain it. */
+interface DailyOrderTotalsTable {
+  storeId: string;
+  day: string;
+  status: OrderStatus;
+  governorate: Governorate;
+  orderCount: number;
+  goodsIqd: number;
+  revenueIqd: number;
+}
+
 declare module '../platform/database/tables' {
   interface Tables {
     orders: OrdersTable;
+    dailyOrderTotals: DailyOrderTotalsTable;
     checkouts: { buyerId: string; idempotencyKey: string; requestHash: string; orderIds: string[] };
     orderReminders: { storeId: string; sentAt: string };
   }

@@ -6,7 +6,7 @@ import { defineJob } from '../platform/jobs/job';
 import { renderDocument } from './documents/render-document';
 import { getReportFilePath } from './get-report';
 import { readSnapshot } from './read-snapshot';
-import { selectDeliveredOrders } from './select-ended-orders';
+import { selectDeliveredOrders } from './select-delivered';
 import { summarizeSales } from './summarize-sales';
 import type { ReportRow } from './tables';
 

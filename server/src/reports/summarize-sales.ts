@@ -1,11 +1,10 @@
-import { getDayStart } from '@nahar/shared/dates/baghdad-time';
 import { GOVERNORATES, type Governorate } from '@nahar/shared/geography/governorates';
 import type { OrderStatus } from '@nahar/shared/orders/status';
 import { getPreviousRange, getSeriesInterval, splitRange } from '@nahar/shared/reports/ranges';
-import type { DayRange, ProductSales, SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
+import type { DayRange, SalesSummary, SalesTotals } from '@nahar/shared/reports/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
-import { selectDeliveredLines, selectEndedOrders } from './select-ended-orders';
+import { listTopProducts } from './list-top-products';
 
 const DEFAULT_TOP_PRODUCT_COUNT = 10;
 
@@ -21,14 +20,18 @@ interface OrderGroup extends StatusGroup {
   bucketIndex: number;
 }
 
-function selectStatusGroups(context: ServerContext, storeId: string, range: DayRange) {
-  return selectEndedOrders(context, storeId, range)
-    .select([
+function selectStatusGroups({ database }: ServerContext, storeId: string, { from, to }: DayRange) {
+  return database
+    .selectFrom('dailyOrderTotals')
+    .select(({ fn }) => [
       'status',
-      sql<number>`count(*)`.as('orderCount'),
-      sql<number>`sum(subtotal_iqd + delivery_fee_iqd)`.as('revenueIqd'),
-      sql<number>`sum(subtotal_iqd)`.as('goodsIqd'),
+      fn.sum<number>('orderCount').as('orderCount'),
+      fn.sum<number>('revenueIqd').as('revenueIqd'),
+      fn.sum<number>('goodsIqd').as('goodsIqd'),
     ])
+    .where('storeId', '=', storeId)
+    .where('day', '>=', from)
+    .where('day', '<=', to)
     .groupBy('status');
 }
 
@@ -39,12 +42,9 @@ function listOrderGroups(
   range: DayRange,
   buckets: DayRange[],
 ): Promise<OrderGroup[]> {
-  const bucketStarts = buckets.map(({ from }) => getDayStart(from).toISOString());
+  const bucketStarts = buckets.map(({ from }) => from);
   return selectStatusGroups(context, storeId, range)
-    .select([
-      'governorate',
-      sql<number>`width_bucket(ended_at, ${bucketStarts}::timestamptz[]) - 1`.as('bucketIndex'),
-    ])
+    .select(['governorate', sql<number>`width_bucket(day, ${bucketStarts}::date[]) - 1`.as('bucketIndex')])
     .groupBy(['governorate', 'bucketIndex'])
     .execute();
 }
@@ -77,37 +77,6 @@ function calculateTotals(groups: StatusGroup[]): SalesTotals {
     rejectedCount: sumGroups(groups, 'rejected', 'orderCount'),
     undeliveredCount: sumGroups(groups, 'undelivered', 'orderCount'),
   };
-}
-
-function listTopProducts(
-  context: ServerContext,
-  storeId: string,
-  range: DayRange,
-  limit: number,
-): Promise<ProductSales[]> {
-  const sales = selectDeliveredLines(context, storeId, range)
-    .select(({ fn }) => [
-      'productId',
-      fn.sum<number>('qty').as('qty'),
-      fn.sum<number>('goodsIqd').as('goodsIqd'),
-    ])
-    .groupBy('productId')
-    .orderBy('goodsIqd', 'desc')
-    .orderBy('productId')
-    .limit(limit);
-  return context.database
-    .selectFrom(sales.as('sales'))
-    .innerJoin('products', 'products.id', 'sales.productId')
-    .selectAll('sales')
-    .select([
-      'products.title',
-      'products.category',
-      sql<string | null>`products.photos[1]`.as('photo'),
-      sql<number>`round(sales.goods_iqd / sales.qty)`.as('averagePriceIqd'),
-    ])
-    .orderBy('sales.goodsIqd', 'desc')
-    .orderBy('sales.productId')
-    .execute();
 }
 
 /** The highest revenue comes first, and equal revenues are in alphabetical order. */

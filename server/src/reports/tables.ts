@@ -27,5 +27,12 @@ declare module '../platform/database/tables' {
       goodsIqd: number;
       qty: number;
     };
+    quarterlyProductTotals: {
+      storeId: string;
+      productId: string;
+      quarterStart: string;
+      goodsIqd: number;
+      qty: number;
+    };
   }
 }

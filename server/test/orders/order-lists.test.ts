@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../support/use-test-server';
 
 const server = await useTestServer();
@@ -79,4 +79,36 @@ test("another store's owner cannot read an order", async () => {
 test('staff without the orders permission cannot read an order', async () => {
   const staff = await server.createStaff(store, ['chat']);
   expect((await staff.request('GET', `/orders/${pending.id}`)).code).toBe('forbidden');
+});
+
+describe('a search whose digits match in several ways', async () => {
+  const otherStore = await server.createStore();
+  const createOrder = async (options) => (await server.createOrder({ store: otherStore, ...options })).order;
+  const prefixMatch = await createOrder({ phone: '07811110000' });
+  const suffixMatch = await createOrder({ phone: '07700000781', status: 'delivered' });
+  const doubleMatch = await createOrder({ phone: '07810000781' });
+  await createOrder({ phone: '07707810000' });
+  const page = await otherStore.owner.get(`/stores/${otherStore.id}/orders?q=781`);
+
+  test('lists each order once', () => {
+    expect(page.items.map(({ id }) => id)).toEqual([doubleMatch.id, suffixMatch.id, prefixMatch.id]);
+  });
+
+  test('counts each order once', () => {
+    expect(page.counts).toMatchObject({ pending: 2, delivered: 1 });
+  });
+});
+
+test("an order is found and counted by its number after its buyer's phone is erased", async () => {
+  const { order, store: orderStore } = await server.createOrder({ status: 'delivered' });
+  await server.database.updateTable('orders').set({ phone: null }).where('id', '=', order.id).execute();
+  expect(await orderStore.owner.get(`/stores/${orderStore.id}/orders?q=${order.number}`)).toMatchObject({
+    items: [{ id: order.id }],
+    counts: { delivered: 1 },
+  });
+});
+
+test("the counts for one buyer leave out the store's other orders", async () => {
+  const { counts } = await store.owner.get(`/stores/${store.id}/orders?buyerId=${pending.buyerId}`);
+  expect(counts).toMatchObject({ pending: 1, shipped: 0, delivered: 0 });
 });

@@ -3,7 +3,8 @@ import type { SuggestionsQuery } from '@nahar/shared/catalogue/listing-schemas';
 import { LIMITS } from '@nahar/shared/limits';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
-import { buildListingSource, CUSTOM_PLAN } from '../listing-source';
+import { CUSTOM_PLAN } from '../../platform/database/create-database';
+import { buildListingSource } from '../listing-source';
 import { findNamedCategory } from './search-query';
 
 const SUGGESTION_COUNT = 8;

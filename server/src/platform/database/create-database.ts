@@ -1,4 +1,4 @@
-import { Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 import { API_TYPE_PARSERS, createPool } from './pool';
 import { camelCaseResultsPlugin, SnakeCaseDialect } from './snake-case';
@@ -8,8 +8,10 @@ import type { Database, Tables } from './tables';
 const MAX_PREPARED_STATEMENT_COUNT = 500;
 const MAX_PREPARED_PARAMETER_COUNT = 100;
 
+const CUSTOM_PLAN_COMMENT = '/* custom plan */';
+
 /** Marks a statement whose best plan depends on its parameters, so that it is planned at each execution. */
-export const CUSTOM_PLAN_COMMENT = '/* custom plan */';
+export const CUSTOM_PLAN = sql.raw(CUSTOM_PLAN_COMMENT);
 
 /** Names each distinct statement, so that a connection parses it once. Kysely sends unnamed statements. */
 function createPreparingPool(pool: pg.Pool): PostgresPool {
