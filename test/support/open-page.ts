@@ -88,6 +88,7 @@ export async function openPage(
     viewport = 'phone',
     deviceLocale = 'ar-IQ',
     serviceWorker = false,
+    hasTouch = false,
   } = {},
 ) {
   const { METRO_URL } = process.env;
@@ -95,6 +96,7 @@ export async function openPage(
     baseURL: server.url,
     viewport: VIEWPORTS[viewport] ?? viewport,
     locale: deviceLocale,
+    hasTouch,
     serviceWorkers: serviceWorker ? 'allow' : 'block',
     bypassCSP: Boolean(METRO_URL),
     storageState: firstVisit

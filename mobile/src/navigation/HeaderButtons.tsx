@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useGetUnreadNotificationCountQuery } from '../api/notificationsApi';
 import { IconButton } from '../components';
 import { useNavigationText } from '../i18n/navigation';
@@ -6,7 +7,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { useAppNavigation } from './useAppNavigation';
 
-export function CartButton() {
+export const CartButton = memo(function CartButton() {
   const t = useNavigationText();
   const navigation = useAppNavigation();
   const count = useAppSelector(selectCartCount);
@@ -18,7 +19,7 @@ export function CartButton() {
       onPress={() => navigation.navigate('Cart')}
     />
   );
-}
+});
 
 /** Renders nothing for a guest. */
 export function InboxButton() {

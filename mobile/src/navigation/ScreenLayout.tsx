@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenOpeningProvider } from '../components/layout/screenOpening';
 import { HIDDEN_SCREEN_STYLE } from './hiddenScreen';
 import { ScreenError } from './ScreenError';
 
@@ -27,9 +28,14 @@ function ScreenVisibility({ children }: { children: ReactNode }) {
 export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
   return (
     <ScreenVisibility>
-      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+      <ScreenErrorBoundary>
+        <ScreenOpeningProvider>{children}</ScreenOpeningProvider>
+      </ScreenErrorBoundary>
     </ScreenVisibility>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A browser would otherwise restyle every element of a tab when it inherits the navigator's `pointerEvents`.
+  screen: { flex: 1, pointerEvents: 'auto' },
+});

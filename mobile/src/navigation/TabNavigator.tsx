@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { TabBar } from '../components';
 import { useIsWide } from '../theme';
@@ -10,9 +11,9 @@ import { useTabItems } from './useTabItems';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function MarketTabBar({ activeTab }: { activeTab: string | undefined }) {
+const MarketTabBar = memo(function MarketTabBar({ activeTab }: { activeTab: string | undefined }) {
   return <TabBar items={useTabItems(activeTab)} />;
-}
+});
 
 export function TabNavigator() {
   const isWide = useIsWide();

@@ -1,4 +1,5 @@
 import { withTint } from '@nahar/shared/tokens/colors';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, useTheme, type Tone } from '../../theme';
 import type { IconName } from '../icons/glyphs';
@@ -17,7 +18,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'info', color, icon, dot, style }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'info', color, icon, dot, style }: BadgeProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   // Muted text on its own tint is below the 4.5 contrast ratio.
@@ -34,7 +35,7 @@ export function Badge({ label, tone = 'info', color, icon, dot, style }: BadgePr
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing, radius }) => ({
   container: { flexDirection: 'row', maxWidth: '100%' },

@@ -1,14 +1,21 @@
+import { memo } from 'react';
 import { useCommonText } from '../../i18n';
 import { useTheme } from '../../theme';
 import { Stack } from '../layout/Stack';
 import { PulsingView } from './PulsingView';
 
-export function Skeleton({ height }: { height: number }) {
+export const Skeleton = memo(function Skeleton({ height }: { height: number }) {
   const { colors, radius } = useTheme();
   return <PulsingView style={{ height, borderRadius: radius.lg, backgroundColor: colors.divider }} />;
-}
+});
 
-export function SkeletonList({ count = 4, height = 88 }: { count?: number; height?: number }) {
+export const SkeletonList = memo(function SkeletonList({
+  count = 4,
+  height = 88,
+}: {
+  count?: number;
+  height?: number;
+}) {
   const t = useCommonText();
   return (
     <Stack accessible role="progressbar" aria-label={t('loading')}>
@@ -17,4 +24,4 @@ export function SkeletonList({ count = 4, height = 88 }: { count?: number; heigh
       ))}
     </Stack>
   );
-}
+});

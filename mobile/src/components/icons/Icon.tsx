@@ -1,4 +1,5 @@
 import { withTint } from '@nahar/shared/tokens/colors';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDirection, useTheme, type Tone } from '../../theme';
 import { Glyph } from './Glyph';
@@ -17,7 +18,7 @@ interface IconProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Icon({ name, size = 20, tone = 'text', color, label, style }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text', color, label, style }: IconProps) {
   const { colors } = useTheme();
   const isMirrored = useDirection().isRtl && DIRECTIONAL_ICON_PATTERN.test(name);
   const accessibilityProps = label
@@ -32,7 +33,7 @@ export function Icon({ name, size = 20, tone = 'text', color, label, style }: Ic
       <Glyph name={name} size={size} color={color ?? colors[tone]} />
     </View>
   );
-}
+});
 
 export function IconDisc({ name, size = 44, tone = 'accent', color, label, style }: IconProps) {
   const { colors, radius } = useTheme();

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { startTransition, useContext, useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonText } from '../../i18n';
 import { createStyles, useIsWide, useTheme } from '../../theme';
@@ -29,9 +29,9 @@ export function Header(props: HeaderProps) {
   const t = useCommonText();
   const navigation = useContext(NavigationContext);
 
-  // The route's title becomes the document title in a browser.
+  // The route's title becomes the document title in a browser. It re-renders the navigator, which can wait.
   useEffect(() => {
-    if (title) navigation?.setOptions({ title });
+    if (title) startTransition(() => navigation?.setOptions({ title }));
   }, [navigation, title]);
 
   return (

@@ -7,6 +7,7 @@ import { Footer } from './Footer';
 import { Header, type HeaderProps } from './Header';
 import { KeyboardSafeView, KeyboardScrollView, KeyboardStickyFooter } from './keyboard';
 import { PullToRefresh } from './PullToRefresh';
+import { useIsScreenOpening } from './screenOpening';
 import { useBottomInset } from './useBottomInset';
 
 export interface ScreenProps extends HeaderProps {
@@ -36,6 +37,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  // The header answers the tap that opens a screen, and the rest renders after that paint.
+  const isOpening = useIsScreenOpening();
+  const content = isOpening ? null : children;
   const columnStyle = [styles.column, styles[width]];
   const contentStyle = [columnStyle, padded && styles.padded, !footer && { marginBottom: bottomInset }];
   // A scroll view makes room for the keyboard by itself; any other content shrinks with the page.
@@ -53,12 +57,12 @@ export function Screen({
             contentContainerStyle={styles.grow}
             refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           >
-            <View style={[styles.grow, contentStyle]}>{children}</View>
+            <View style={[styles.grow, contentStyle]}>{content}</View>
           </KeyboardScrollView>
         ) : (
-          <View style={[styles.fill, contentStyle]}>{children}</View>
+          <View style={[styles.fill, contentStyle]}>{content}</View>
         )}
-        {footer ? (
+        {footer && !isOpening ? (
           <FooterContainer>
             <Footer contentStyle={columnStyle}>{footer}</Footer>
           </FooterContainer>

@@ -1,4 +1,5 @@
 import { CURRENCY_LABEL } from '@nahar/shared/money/iqd';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormat } from '../../i18n';
 import { useComponentText } from '../../i18n/components';
@@ -24,7 +25,7 @@ interface PriceProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Price({ amountIqd, previousIqd, size = 'body', tone, style }: PriceProps) {
+export const Price = memo(function Price({ amountIqd, previousIqd, size = 'body', tone, style }: PriceProps) {
   const t = useComponentText();
   const format = useFormat();
   const { spacing } = useTheme();
@@ -48,7 +49,7 @@ export function Price({ amountIqd, previousIqd, size = 'body', tone, style }: Pr
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },

@@ -1,4 +1,5 @@
 import type { Category } from '@nahar/shared/catalogue/types';
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../theme';
 import { CategoryArt } from '../photos/artwork';
@@ -13,7 +14,13 @@ interface ProductImageProps extends Pick<PhotoProps, 'rendition'> {
 }
 
 /** A product's photo, or the drawing of its category when it has none or the photo fails to load. */
-export function ProductImage({ photo, category, size, rendition, style }: ProductImageProps) {
+export const ProductImage = memo(function ProductImage({
+  photo,
+  category,
+  size,
+  rendition,
+  style,
+}: ProductImageProps) {
   const styles = useStyles();
   const drawing = <CategoryArt category={category} size="86%" />;
   return (
@@ -33,7 +40,7 @@ export function ProductImage({ photo, category, size, rendition, style }: Produc
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radius }) => ({
   frame: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useCommonText } from '../../i18n';
 import { useComponentText } from '../../i18n/components';
 import { useTheme } from '../../theme';
@@ -15,7 +16,7 @@ interface RatingProps {
 }
 
 /** One star and the average, or "New" while there are no reviews. */
-export function Rating({ average, count, showCount }: RatingProps) {
+export const Rating = memo(function Rating({ average, count, showCount }: RatingProps) {
   const common = useCommonText();
   const t = useComponentText();
   const { colors } = useTheme();
@@ -41,7 +42,7 @@ export function Rating({ average, count, showCount }: RatingProps) {
       {showCount && <Text variant="caption" tone="muted">{`(${common('reviews', { count })})`}</Text>}
     </Row>
   );
-}
+});
 
 function getStarIcon(fill: number): IconName {
   if (fill >= 0.75) return 'star';

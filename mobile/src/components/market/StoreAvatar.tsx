@@ -1,4 +1,5 @@
 import { AVATAR_COLORS } from '@nahar/shared/tokens/colors';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../icons/glyphs';
 import { Icon } from '../icons/Icon';
@@ -25,7 +26,7 @@ interface StoreAvatarProps {
 }
 
 /** The store's logo, or else an emblem and a colour that are derived from its id. */
-export function StoreAvatar({ store, size = 40 }: StoreAvatarProps) {
+export const StoreAvatar = memo(function StoreAvatar({ store, size = 40 }: StoreAvatarProps) {
   const hash = hashId(store.id);
   const shape = { width: size, height: size, borderRadius: size * CORNER_RATIO };
   const emblem = (
@@ -38,6 +39,6 @@ export function StoreAvatar({ store, size = 40 }: StoreAvatarProps) {
     </View>
   );
   return store.logoUrl ? <Photo url={store.logoUrl} fallback={emblem} style={shape} /> : emblem;
-}
+});
 
 const styles = StyleSheet.create({ emblem: { alignItems: 'center', justifyContent: 'center' } });

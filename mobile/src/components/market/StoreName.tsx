@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommonText } from '../../i18n';
 import { Icon } from '../icons/Icon';
@@ -9,7 +10,7 @@ export function VerifiedBadge({ size = 16 }: { size?: number }) {
   return <Icon name="check-decagram" size={size} tone="info" label={t('verified')} />;
 }
 
-export function StoreName({
+export const StoreName = memo(function StoreName({
   store,
   ...textProps
 }: TextProps & { store: { name: string; verified: boolean } }) {
@@ -21,6 +22,6 @@ export function StoreName({
       {store.verified && <VerifiedBadge />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexShrink: 1 } });

@@ -1,7 +1,7 @@
 import { getTextDirection } from '@nahar/shared/text/bidi';
 import { COLORS } from '@nahar/shared/tokens/colors';
 import { FONT_SIZE, LINE_HEIGHT_RATIO } from '@nahar/shared/tokens/metrics';
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { createStyleVariants, useDirection, useTheme, type Theme, type Tone } from '../../theme';
 import { FONT_FAMILIES } from '../../theme/fonts';
@@ -56,7 +56,7 @@ function getTextAlign(align: Alignment, isRtl: boolean): 'left' | 'center' | 'ri
   return (align === 'start') === startsAtRight ? 'right' : 'left';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   weight,
@@ -99,7 +99,7 @@ export function Text({
       {renderContent()}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   left: { textAlign: 'left' },

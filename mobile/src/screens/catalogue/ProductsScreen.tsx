@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS } from '@nahar/shared/catalogue/labels';
 import { useListProductsInfiniteQuery } from '../../api/catalogueApi';
-import { DeferredContent, IconButton, Screen } from '../../components';
+import { IconButton, Screen } from '../../components';
 import { useCommonText, useFormat } from '../../i18n';
 import { useCatalogueText } from '../../i18n/catalogue';
 import { CartButton } from '../../navigation/HeaderButtons';
@@ -51,14 +51,12 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
       }
       footer={hasComparison && <CompareTray />}
     >
-      <DeferredContent>
-        <ProductGrid
-          query={query}
-          header={<FilterBar firstPage={firstPage} {...filterProps} />}
-          empty={<NoProducts didYouMean={firstPage?.didYouMean} {...filterProps} />}
-          showDeliveredPrice={sort === 'delivered_price'}
-        />
-      </DeferredContent>
+      <ProductGrid
+        query={query}
+        header={<FilterBar firstPage={firstPage} {...filterProps} />}
+        empty={<NoProducts didYouMean={firstPage?.didYouMean} {...filterProps} />}
+        showDeliveredPrice={sort === 'delivered_price'}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
-import { useDeferredValue, type ReactNode } from 'react';
+import { createContext, memo, useContext, useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import {
   AsyncContent,
@@ -34,11 +34,24 @@ interface ProductGridProps {
   showDeliveredPrice?: boolean;
 }
 
-/** An endless, virtualised grid of products under a header that scrolls with it. */
-export function ProductGrid(props: ProductGridProps) {
-  const { header, empty, replacement, showDeliveredPrice } = props;
-  // A tapped filter paints before the tiles are replaced, and a new page renders without blocking a tap.
-  const query = useDeferredValue(props.query);
+/** Passed as a prop, a changed header would re-render every row of the list. */
+const HeaderContext = createContext<ReactNode>(null);
+
+function GridHeader() {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs" style={styles.section}>
+      {useContext(HeaderContext)}
+    </Stack>
+  );
+}
+
+const TileGrid = memo(function TileGrid({
+  query,
+  empty,
+  replacement,
+  showDeliveredPrice,
+}: Omit<ProductGridProps, 'header'>) {
   const t = useCommonText();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
@@ -65,11 +78,7 @@ export function ProductGrid(props: ProductGridProps) {
         <ProductTile product={item} showDeliveredPrice={showDeliveredPrice} showCompareToggle />
       )}
       itemDimension={tileWidth}
-      ListHeaderComponent={
-        <Stack gap="xs" style={styles.section}>
-          {header}
-        </Stack>
-      }
+      ListHeaderComponent={GridHeader}
       ListEmptyComponent={
         <Stack style={styles.section}>
           {replacement || (
@@ -89,6 +98,17 @@ export function ProductGrid(props: ProductGridProps) {
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       keyboardShouldPersistTaps="handled"
     />
+  );
+});
+
+/** An endless, virtualised grid of products under a header that scrolls with it. */
+export function ProductGrid({ header, ...gridProps }: ProductGridProps) {
+  // A tapped filter paints before the tiles are replaced, and a new page renders without blocking a tap.
+  const deferredGridProps = useDeferredValue(gridProps);
+  return (
+    <HeaderContext value={header}>
+      <TileGrid {...deferredGridProps} />
+    </HeaderContext>
   );
 }
 
