@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenOpeningProvider } from '../components/layout/screenOpening';
-import { HIDDEN_SCREEN_STYLE } from './hiddenScreen';
+import { clearTextSelection, HIDDEN_SCREEN_STYLE } from './hiddenScreen';
 import { ScreenError } from './ScreenError';
 
 class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
@@ -21,6 +21,9 @@ class ScreenErrorBoundary extends Component<{ children: ReactNode }, { error: un
 
 function ScreenVisibility({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (!isFocused) clearTextSelection();
+  }, [isFocused]);
   return <View style={[styles.screen, !isFocused && HIDDEN_SCREEN_STYLE]}>{children}</View>;
 }
 
@@ -35,7 +38,4 @@ export function renderScreenLayout({ children }: { children: ReactElement }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  // A browser would otherwise restyle every element of a tab when it inherits the navigator's `pointerEvents`.
-  screen: { flex: 1, pointerEvents: 'auto' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

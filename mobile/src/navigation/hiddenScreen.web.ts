@@ -15,3 +15,8 @@ export const HIDDEN_SCREEN_STYLE = CSS.supports('content-visibility', 'hidden')
 
 /** Under a `card`, the stack sets `display: none` on earlier screens, which discards their layout. */
 export const STACK_PRESENTATION = 'transparentModal';
+
+/** Tapping text leaves a caret in it. While that is hidden, each layout searches the page for a visible position. */
+export function clearTextSelection(): void {
+  getSelection()?.removeAllRanges();
+}

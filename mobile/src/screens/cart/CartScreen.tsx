@@ -1,10 +1,12 @@
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Button, GovernorateSelect, Screen } from '../../components';
 import { useCartText } from '../../i18n/cart';
 import type { ScreenProps } from '../../navigation/types';
 import { cartItemsUpserted } from '../../store/cartSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { governorateChosen, selectGovernorate } from '../../store/preferencesSlice';
-import { hasLineIssues, listDeliverableGroups } from './cartGroups';
+import { hasLineIssues, listDeliverableGroups, type CartGroup } from './cartGroups';
 import { CartLineEditor } from './components/CartLineEditor';
 import { CartTotal } from './components/CartTotal';
 import { EmptyCart } from './components/EmptyCart';
@@ -12,6 +14,10 @@ import { QuoteErrorBanner } from './components/QuoteErrorBanner';
 import { StoreGroupCard } from './components/StoreGroupCard';
 import { useCartSummary } from './hooks/useCartSummary';
 import { useQuotedCart } from './hooks/useQuotedCart';
+
+const CartGroupCard = memo(function CartGroupCard({ group }: { group: CartGroup }) {
+  return <StoreGroupCard group={group} renderLine={(line) => <CartLineEditor line={line} />} />;
+});
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const t = useCartText();
@@ -23,7 +29,10 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
 
   /** Continuing accepts the prices on screen, so Checkout reports only later changes. */
   function openCheckout() {
-    dispatch(cartItemsUpserted(groups.flatMap((group) => group.lines.map((line) => line.item))));
+    const changedLines = groups
+      .flatMap((group) => group.lines)
+      .filter((line) => !shallowEqual(line.item, line.storedItem));
+    dispatch(cartItemsUpserted(changedLines.map((line) => line.item)));
     navigation.navigate('Checkout');
   }
 
@@ -55,11 +64,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>) {
       />
       <QuoteErrorBanner query={quoteQuery} />
       {groups.map((group) => (
-        <StoreGroupCard
-          key={group.store.id}
-          group={group}
-          renderLine={(line) => <CartLineEditor line={line} />}
-        />
+        <CartGroupCard key={group.store.id} group={group} />
       ))}
     </Screen>
   );

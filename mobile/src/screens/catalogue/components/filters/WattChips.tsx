@@ -3,7 +3,7 @@ import type { ProductFacets } from '@nahar/shared/catalogue/listing';
 import { formatMeasurement } from '@nahar/shared/catalogue/spec-values';
 import { getWattBands, isWithinWattRange, type WattBand } from '@nahar/shared/catalogue/watt-bands';
 import { isolateLtr } from '@nahar/shared/text/bidi';
-import { Chip, ChipRow } from '../../../../components';
+import { Chip, ChipRow, DeferredContent } from '../../../../components';
 import { useCommonText, useFormat, useLanguage } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import type { FilterProps } from '../../hooks/useFilterParams';
@@ -65,19 +65,21 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
         ))}
       </ChipRow>
       {wattages.length > 0 && (
-        <ChipRow key={selectedBand?.key}>
-          {wattages.map((watts) => (
-            <Chip
-              key={watts}
-              label={formatWatts(watts)}
-              count={facets.watts[watts] ?? 0}
-              selected={watts === exactWatts}
-              onPress={() =>
-                selectRange(watts === exactWatts ? selectedBand : { minWatts: watts, maxWatts: watts })
-              }
-            />
-          ))}
-        </ChipRow>
+        <DeferredContent key={selectedBand?.key}>
+          <ChipRow>
+            {wattages.map((watts) => (
+              <Chip
+                key={watts}
+                label={formatWatts(watts)}
+                count={facets.watts[watts] ?? 0}
+                selected={watts === exactWatts}
+                onPress={() =>
+                  selectRange(watts === exactWatts ? selectedBand : { minWatts: watts, maxWatts: watts })
+                }
+              />
+            ))}
+          </ChipRow>
+        </DeferredContent>
       )}
     </>
   );

@@ -1,10 +1,9 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
-import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { HorizontalScroll, SectionTitle, Stack, type Action } from '../../../../components';
 import { ProductTile } from '../ProductTile';
 
 const TILE_WIDTH = 164;
-const ESTIMATED_TILE_HEIGHT = 232;
 
 interface ProductRowProps {
   title: string;
@@ -19,7 +18,7 @@ export function ProductRow({ title, action, products, showCompareToggle }: Produ
   return (
     <Stack role="group" aria-label={title} gap="sm">
       <SectionTitle title={title} action={action} />
-      <HorizontalScroll style={styles.row}>
+      <HorizontalScroll>
         {products.map((product) => (
           <View key={product.id} style={{ width }}>
             <ProductTile product={product} showCompareToggle={showCompareToggle} />
@@ -29,14 +28,3 @@ export function ProductRow({ title, action, products, showCompareToggle }: Produ
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  // A browser neither lays out nor paints a row until it nears the viewport.
-  row: Platform.select({
-    web: {
-      contentVisibility: 'auto',
-      containIntrinsicHeight: `auto ${ESTIMATED_TILE_HEIGHT}px`,
-    } as ViewStyle,
-    default: {},
-  }),
-});
