@@ -25,7 +25,10 @@ function matchesPattern(path, pattern) {
 async function waitForContent(page) {
   await page.getByRole('heading', { level: 1 }).first().waitFor();
   const loadingIndicators = page.locator('[role="progressbar"]:not([aria-valuenow]):visible');
-  const countPending = async () => (await loadingIndicators.count()) + page.pendingRequests.size;
+  // A screen paints its header before its content.
+  const emptyContents = page.getByRole('main').filter({ hasNotText: /\S/ });
+  const countPending = async () =>
+    (await loadingIndicators.or(emptyContents).count()) + page.pendingRequests.size;
   await expect.poll(countPending, { message: `${page.url()} is still loading` }).toBe(0);
 }
 

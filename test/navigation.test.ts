@@ -56,6 +56,29 @@ test('a control on a covered screen cannot take the focus', async () => {
   expect(await page.evaluate(() => document.activeElement.ariaLabel)).toBe('Back');
 });
 
+test("the browser's Back retraces the tabs, also after a screen above them has closed", async () => {
+  const page = await openPage({ path: '/cart', language: 'en' });
+  await page.getByRole('button', { name: 'Back' }).click();
+  for (const name of ['Learn', 'Home', 'Profile']) await page.getByRole('tab', { name }).click();
+  await page.waitForURL('/profile');
+
+  for (const expectedPath of ['/', '/learn']) {
+    await page.goBack();
+    await expect.poll(() => new URL(page.url()).pathname).toBe(expectedPath);
+  }
+});
+
+test('a covered screen keeps no text selection', async () => {
+  const page = await openPage({ language: 'en' });
+  const countSelectedRanges = () => page.evaluate(() => getSelection().rangeCount);
+  await page.getByRole('heading', { level: 1 }).click();
+  expect(await countSelectedRanges()).toBe(1);
+
+  await page.getByRole('button', { name: 'Cart' }).press('Enter');
+
+  await expect.poll(countSelectedRanges).toBe(0);
+});
+
 test('a notification in the inbox opens its order and becomes read', async () => {
   const { order, buyer } = await server.createOrder({ status: 'confirmed' });
   const page = await openPage({ user: buyer, path: '/profile', language: 'en' });
