@@ -65,8 +65,8 @@ export function WattChips({ facets, filters, onChange }: FilterProps & { facets:
         ))}
       </ChipRow>
       {wattages.length > 0 && (
-        <DeferredContent key={selectedBand?.key}>
-          <ChipRow>
+        <DeferredContent>
+          <ChipRow key={selectedBand?.key}>
             {wattages.map((watts) => (
               <Chip
                 key={watts}
