@@ -26,3 +26,20 @@ test('the whole planner card opens the planner', async () => {
   await getVisibleText(page, 'Size your system').click();
   await expect.poll(() => page.url()).toBe(`${server.url}/planner`);
 });
+
+test.each([
+  { language: 'ar', rowName: 'أرخص الألواح بسعر الواط', scrollDirection: -1, governorate: 'najaf' },
+  { language: 'en', rowName: 'Cheapest panels per watt', scrollDirection: 1, governorate: 'karbala' },
+])('a row in $language shows all its products once it is scrolled', async (options) => {
+  const { language, rowName, scrollDirection, governorate } = options;
+  const localStore = await server.createStore({ governorates: [governorate] });
+  for (let index = 0; index < 8; index++) await server.createProduct(localStore);
+  const page = await openPage({ language, governorate });
+  const tiles = page.getByRole('group', { name: rowName }).getByRole('link');
+  await tiles.first().hover();
+  expect(await tiles.count()).toBeLessThan(8);
+
+  await page.mouse.wheel(scrollDirection * 100, 0);
+
+  await expect.poll(() => tiles.count()).toBe(8);
+});

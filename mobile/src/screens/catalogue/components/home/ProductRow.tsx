@@ -1,7 +1,8 @@
 import type { ProductCard } from '@nahar/shared/catalogue/types';
 import { useWindowDimensions, View } from 'react-native';
-import { HorizontalScroll, SectionTitle, Stack, type Action } from '../../../../components';
+import { SectionTitle, Stack, type Action } from '../../../../components';
 import { ProductTile } from '../ProductTile';
+import { CardScroll } from './CardScroll';
 
 const TILE_WIDTH = 164;
 
@@ -18,13 +19,13 @@ export function ProductRow({ title, action, products, showCompareToggle }: Produ
   return (
     <Stack role="group" aria-label={title} gap="sm">
       <SectionTitle title={title} action={action} />
-      <HorizontalScroll>
+      <CardScroll minCardWidth={width}>
         {products.map((product) => (
           <View key={product.id} style={{ width }}>
             <ProductTile product={product} showCompareToggle={showCompareToggle} />
           </View>
         ))}
-      </HorizontalScroll>
+      </CardScroll>
     </Stack>
   );
 }

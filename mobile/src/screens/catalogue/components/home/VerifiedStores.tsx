@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   getVisibleData,
-  HorizontalScroll,
   ListRow,
   Rating,
   Row,
@@ -20,10 +19,12 @@ import { useCommonText } from '../../../../i18n';
 import { useCatalogueText } from '../../../../i18n/catalogue';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { useDeliveryText } from '../../hooks/useDeliveryText';
+import { CardScroll } from './CardScroll';
 
 const MAX_STORE_COUNT = 10;
 const SKELETON_HEIGHT = 92;
 const MAX_NAME_WIDTH = 200;
+const MIN_CARD_WIDTH = 140;
 
 export const VerifiedStores = memo(function VerifiedStores({ query }: { query: PagedQuery<StoreListing> }) {
   const common = useCommonText();
@@ -47,12 +48,13 @@ export const VerifiedStores = memo(function VerifiedStores({ query }: { query: P
         title={t('home.verifiedStores')}
         action={{ label: common('seeAll'), onPress: openDirectory }}
       />
-      <HorizontalScroll>
+      <CardScroll minCardWidth={MIN_CARD_WIDTH}>
         {stores.map((store) => (
           <Card
             key={store.id}
             role="link"
             padding="sm"
+            style={styles.card}
             onPress={() => navigation.navigate('Store', { storeId: store.id })}
           >
             <Row>
@@ -71,9 +73,12 @@ export const VerifiedStores = memo(function VerifiedStores({ query }: { query: P
             </Row>
           </Card>
         ))}
-      </HorizontalScroll>
+      </CardScroll>
     </Stack>
   );
 });
 
-const styles = StyleSheet.create({ details: { maxWidth: MAX_NAME_WIDTH } });
+const styles = StyleSheet.create({
+  card: { minWidth: MIN_CARD_WIDTH },
+  details: { maxWidth: MAX_NAME_WIDTH },
+});
