@@ -1,17 +1,11 @@
-import { addDays, getBaghdadDay, toBaghdadTime } from '@nahar/shared/dates/baghdad-time';
+import { addDays } from '@nahar/shared/dates/baghdad-time';
+import { findWholeQuarters } from '@nahar/shared/reports/ranges';
 import type { DayRange, ProductSales } from '@nahar/shared/reports/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import { selectDeliveredLines } from './select-delivered';
 
 const SALES_COLUMNS = ['productId', 'qty', 'goodsIqd'] as const;
-
-/** Returns the days of the whole calendar quarters inside a range, or null when it holds none. */
-function findWholeQuarters(range: DayRange): DayRange | null {
-  const from = addDays(getBaghdadDay(toBaghdadTime(addDays(range.from, -1)).endOf('quarter')), 1);
-  const to = addDays(getBaghdadDay(toBaghdadTime(addDays(range.to, 1)).startOf('quarter')), -1);
-  return from <= to ? { from, to } : null;
-}
 
 /** Whole quarters come from their stored totals, and the days before and after them from the order lines. */
 function selectProductSales(context: ServerContext, storeId: string, range: DayRange) {

@@ -9,7 +9,7 @@ const MAX_WEEKLY_SERIES_DAYS = 180;
 export const RANGE_PRESETS = ['last7Days', 'last30Days', 'thisMonth', 'lastMonth', 'thisYear'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
-function getFirstDay(day: string, unit: 'month' | 'year'): string {
+function getFirstDay(day: string, unit: 'month' | 'quarter' | 'year'): string {
   return getBaghdadDay(toBaghdadTime(day).startOf(unit));
 }
 
@@ -42,6 +42,13 @@ export function getPreviousRange(range: DayRange): DayRange {
     from: getBaghdadDay(toBaghdadTime(range.from).subtract(length, unit)),
     to: addDays(range.from, -1),
   };
+}
+
+/** Returns the days of the whole calendar quarters inside a range, or null when it holds none. */
+export function findWholeQuarters(range: DayRange): DayRange | null {
+  const from = addDays(getBaghdadDay(toBaghdadTime(addDays(range.from, -1)).endOf('quarter')), 1);
+  const to = addDays(getFirstDay(addDays(range.to, 1), 'quarter'), -1);
+  return from <= to ? { from, to } : null;
 }
 
 export function getSeriesInterval(range: DayRange): SeriesInterval {
