@@ -5,6 +5,7 @@ import { buildStockChangeQueries, type StockChange } from '../catalogue/change-s
 import type { ServerContext } from '../platform/context';
 import { toJsonb } from '../platform/database/expressions';
 import { selectStoreUserIds } from '../stores/access';
+import { buildCheckoutRecordQuery, type Checkout } from './checkouts';
 import { ORDER_JSON, toOrder } from './select-orders';
 import type { OrderRow } from './tables';
 
@@ -15,15 +16,16 @@ interface CreatedOrder {
 }
 
 /**
- * Inserts one store's order and reserves its stock. The caller's transaction has locked the products,
- * and one statement keeps that lock short.
+ * Inserts one store's order, reserves its stock and records it under `checkout`. The caller's transaction
+ * has locked the products, and one statement keeps that lock short.
  */
 export async function createOrder(
   context: ServerContext,
-  buyerId: string,
+  checkout: Checkout,
   group: QuoteGroup,
   { address, phone, note }: PlaceOrdersInput,
 ): Promise<CreatedOrder> {
+  const { buyerId } = checkout;
   const items = group.lines.map(({ priceIqd, stock, ...item }) => item);
   const createdAt = new Date().toISOString();
   const history: OrderRow['history'] = [
@@ -34,6 +36,7 @@ export async function createOrder(
     delta: -qty,
     cause: 'order_pending',
   }));
+  const orderId = sql<string>`(select id from new_order)`;
   const { rows } = await sql`
     with new_order as (
       insert into orders (
@@ -49,7 +52,8 @@ export async function createOrder(
       )
       returning id, ${ORDER_JSON} as order
     ),
-    ${buildStockChangeQueries(buyerId, stockChanges, sql`(select id from new_order)`)}
+    ${buildStockChangeQueries(buyerId, stockChanges, orderId)},
+    ${buildCheckoutRecordQuery(checkout, orderId)}
     select new_order.order, to_json(array(${selectStoreUserIds(group.store.id, 'orders')})) as store_user_ids
     from new_order
   `.execute(context.database);

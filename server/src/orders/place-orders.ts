@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { User } from '@nahar/shared/accounts/types';
+import { calculateQuote } from '@nahar/shared/orders/calculate-quote';
 import type { PlaceOrdersInput } from '@nahar/shared/orders/schemas';
 import type { Order } from '@nahar/shared/orders/types';
 import { lockUser } from '../accounts/users';
@@ -9,9 +10,8 @@ import { runTransaction } from '../platform/database/transaction';
 import { createKeyReusedError } from '../platform/http/idempotency-key';
 import { announceOrderStatus } from './announce-order-status';
 import { assertOrderable } from './assert-orderable';
-import { readCheckoutState, recordCheckout } from './checkouts';
+import { lockCheckoutState, type Checkout } from './checkouts';
 import { createOrder } from './create-order';
-import { quoteItems } from './quote-items';
 import { readOrders } from './select-orders';
 
 function hashRequest({ items, address, phone, note, expectedTotalIqd }: PlaceOrdersInput): string {
@@ -27,26 +27,22 @@ export function placeOrders(
   idempotencyKey: string,
   input: PlaceOrdersInput,
 ): Promise<Order[]> {
-  const requestHash = hashRequest(input);
+  const checkout: Checkout = { buyerId: buyer.id, idempotencyKey, requestHash: hashRequest(input) };
   return runTransaction(context, async (transaction) => {
     // The lock makes a concurrent repeat wait here until the first request's checkout row is visible.
     const { orderingBlocked } = await lockUser(transaction, buyer.id);
-    const { previousCheckout, pendingOrderCount } = await readCheckoutState(
+    const { previousCheckout, pendingOrderCount, products } = await lockCheckoutState(
       transaction,
-      buyer.id,
-      idempotencyKey,
+      checkout,
+      input.items,
     );
-    if (previousCheckout?.requestHash === requestHash)
+    if (previousCheckout?.requestHash === checkout.requestHash)
       return readOrders(transaction, previousCheckout.orderIds);
     if (previousCheckout) throw createKeyReusedError();
     if (orderingBlocked)
       throw new ApiError('ordering_blocked', 'An admin has blocked this account from ordering');
 
-    const quote = await quoteItems(
-      transaction,
-      { items: input.items, governorate: input.address.governorate },
-      { lock: true },
-    );
+    const quote = calculateQuote(input.items, products, input.address.governorate);
     assertOrderable(quote, input.expectedTotalIqd);
     const { maxPendingOrders } = context.settings;
     if (pendingOrderCount + quote.groups.length > maxPendingOrders) {
@@ -55,14 +51,10 @@ export function placeOrders(
 
     const orders: Order[] = [];
     for (const group of quote.groups) {
-      const { order, storeUserIds } = await createOrder(transaction, buyer.id, group, input);
+      const { order, storeUserIds } = await createOrder(transaction, checkout, group, input);
       await announceOrderStatus(transaction, order, storeUserIds);
       orders.push(order);
     }
-    await recordCheckout(transaction, buyer.id, idempotencyKey, {
-      requestHash,
-      orderIds: orders.map(({ id }) => id),
-    });
     return orders;
   });
 }

@@ -25,7 +25,7 @@ export const orderRoutes = [
     summary: 'Price a cart with the calculation that places it',
     access: allowAnyone,
     body: quoteSchema,
-    handle: (context, { body }) => quoteItems(context, body, { lock: false }),
+    handle: (context, { body }) => quoteItems(context, body),
   }),
   defineRoute({
     method: 'POST',

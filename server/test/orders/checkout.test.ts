@@ -172,6 +172,17 @@ describe('idempotency', () => {
     expect(await server.getStock(product)).toBe(98);
   });
 
+  test('a repeated checkout from two stores returns both orders', async () => {
+    const [first, second] = [await createOffer(), await createOffer()];
+    const body = await createCheckoutBody(first.buyer, [
+      [first.product, 1],
+      [second.product, 1],
+    ]);
+    const { orders } = (await sendCheckout(first.buyer, body, 'key')).body;
+    expect(orders).toHaveLength(2);
+    expect((await sendCheckout(first.buyer, body, 'key')).body.orders).toEqual(orders);
+  });
+
   test('the same key with another body gives key_reused', async () => {
     const { product, buyer } = await createOffer();
     await sendCheckout(buyer, await createCheckoutBody(buyer, [[product, 1]]), 'key');
