@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
+import { addCompileHints } from './add-compile-hints';
 import { compressFiles } from './compress-files';
 import { generateServiceWorker } from './generate-service-worker';
 import { subsetFonts } from './subset-fonts';
@@ -21,6 +22,7 @@ async function buildWeb() {
     PAGE_IMAGES.map((image) => copyFile(image, path.join(OUTPUT_DIRECTORY, path.basename(image)))),
   );
   await subsetFonts(OUTPUT_DIRECTORY);
+  await addCompileHints(OUTPUT_DIRECTORY);
   await generateServiceWorker(OUTPUT_DIRECTORY);
   await compressFiles(OUTPUT_DIRECTORY);
 }
