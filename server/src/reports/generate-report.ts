@@ -12,17 +12,24 @@ import type { ReportRow } from './tables';
 
 const TOP_PRODUCT_COUNT = 50;
 
+const ORDER_ITEMS_JSON = sql`(
+  select json_agg(json_build_object('title', item -> 'title', 'qty', item -> 'qty'))
+  from jsonb_array_elements(items) as item
+)`;
+
 /** Returns `DeliveredOrder[]` as JSON text, which only the renderer's process parses. It has no buyer data. */
-async function readOrdersJson(context: ServerContext, storeId: string, range: DayRange): Promise<string> {
+async function readOrdersJson(
+  context: ServerContext,
+  storeId: string,
+  range: DayRange,
+  format: ReportRequest['format'],
+): Promise<string> {
   const { ordersJson } = await selectDeliveredOrders(context, storeId, range)
     .select(
       sql<string | null>`json_agg(json_build_object(
         'number', number, 'deliveredAtMs', floor(extract(epoch from ended_at) * 1000), 'governorate', governorate,
         'subtotalIqd', subtotal_iqd, 'deliveryFeeIqd', delivery_fee_iqd, 'totalIqd', total_iqd,
-        'items', (
-          select json_agg(json_build_object('title', item -> 'title', 'qty', item -> 'qty'))
-          from jsonb_array_elements(items) as item
-        )
+        'items', ${format === 'xlsx' ? ORDER_ITEMS_JSON : sql`'[]'::json`}
       ) order by ended_at, number)::text`.as('ordersJson'),
     )
     .executeTakeFirstOrThrow();
@@ -37,7 +44,7 @@ async function writeReportFile(
   const range = { from: report.fromDay, to: report.toDay };
   const sales = await readSnapshot(context, async (snapshot) => ({
     summary: await summarizeSales(snapshot, storeId, range, TOP_PRODUCT_COUNT),
-    ordersJson: await readOrdersJson(snapshot, storeId, range),
+    ordersJson: await readOrdersJson(snapshot, storeId, range, format),
   }));
   const content = await renderDocument({ type: 'report', format, language, storeName, ...sales });
   await writeStoredFile(context, getReportFilePath(report), content);

@@ -9,6 +9,7 @@ export interface DeliveredOrder extends Pick<
 > {
   deliveredAtMs: number;
   governorate: Governorate;
+  /** Empty for a PDF, which lists no items. */
   items: Pick<OrderItem, 'title' | 'qty'>[];
 }
 
