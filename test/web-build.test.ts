@@ -31,6 +31,18 @@ test('a first visit downloads at most 500 KB of script and 1 MB in all', async (
   expect(sumBytes(resources)).toBeLessThanOrEqual(1_000_000);
 });
 
+test('every script of a first visit starts with the eager compile hint', async () => {
+  const page = await visitHomeAsNewGuest();
+
+  const firstLines = await page.evaluate(() => {
+    const urls = performance.getEntriesByType('resource').map(({ name }) => name);
+    const scriptUrls = urls.filter((url) => url.endsWith('.js'));
+    return Promise.all(scriptUrls.map(async (url) => (await (await fetch(url)).text()).split('\n')[0]));
+  });
+
+  expect([...new Set(firstLines)]).toEqual(['//# allFunctionsCalledOnLoad']);
+});
+
 test('a first visit logs no error under the content security policy', async () => {
   const page = await visitHomeAsNewGuest();
 
