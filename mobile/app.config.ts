@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Nahar',
   slug: 'nahar',
   scheme: 'nahar',
-  version: '1.2.0',
+  version: '1.2.1',
   icon: './assets/icon.png',
   backgroundColor: BACKGROUND_COLOR,
   userInterfaceStyle: 'automatic',
