@@ -1,4 +1,4 @@
-import type { DayRange, ReportRequest } from '@nahar/shared/reports/types';
+import type { DayRange, ReportFormat, ReportRequest } from '@nahar/shared/reports/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import { writeStoredFile } from '../platform/file-storage';
@@ -22,7 +22,7 @@ async function readOrdersJson(
   context: ServerContext,
   storeId: string,
   range: DayRange,
-  format: ReportRequest['format'],
+  format: ReportFormat,
 ): Promise<string> {
   const { ordersJson } = await selectDeliveredOrders(context, storeId, range)
     .select(

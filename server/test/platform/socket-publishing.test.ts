@@ -41,9 +41,8 @@ test('a burst of events is published by one statement', async () => {
 });
 
 test('an event is published after an earlier batch has failed', async () => {
-  const user = await server.createUser();
+  const { user, socket: remoteSocket } = await connectToSecondServer();
   const localSocket = await user.connectSocket();
-  const remoteSocket = await createApiClient(secondServer.url, user.accessToken).connectSocket();
   spyOnPoolQueries().mockRejectedValueOnce(new Error('Connection terminated'));
   emitToUsers(server.context, [user.id], 'first');
   await expect.poll(() => localSocket.getEvents('first')).toEqual([{}]);
